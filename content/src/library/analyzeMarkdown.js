@@ -1,0 +1,34 @@
+import MarkdownIt from "markdown-it";
+
+const markdownParser = new MarkdownIt();
+
+function getInlineText(token) {
+  return token.children
+    .filter((child) => child.type !== "image")
+    .map((child) => (child.type.endsWith("break") ? " " : child.content))
+    .join("");
+}
+
+/**
+ * Returns the plain `text` of `markdown` (one line for each paragraph, heading, list item or table
+ * row), its link targets in order of appearance, and the sources of its figures.
+ */
+export function analyzeMarkdown(markdown) {
+  const tokens = markdownParser.parse(markdown, {});
+  const lines = [];
+  tokens.forEach((token, index) => {
+    if (token.type !== "inline") return;
+    const continuesTableRow = ["td_close", "th_close"].includes(tokens[index - 2]?.type);
+    const text = getInlineText(token);
+    lines.push(continuesTableRow ? `${lines.pop()} · ${text}` : text);
+  });
+
+  const inlineTokens = tokens.flatMap((token) => token.children ?? []);
+  const getAttributes = (type, name) =>
+    inlineTokens.filter((token) => token.type === type).map((token) => token.attrGet(name));
+  return {
+    text: lines.filter(Boolean).join("\n"),
+    linkTargets: getAttributes("link_open", "href"),
+    figureSources: getAttributes("image", "src"),
+  };
+}

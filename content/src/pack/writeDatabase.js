@@ -1,0 +1,72 @@
+import { readFileSync } from "node:fs";
+import sqlite from "node-sqlite3-wasm";
+import { encodeApostrophes } from "../../../frontend/src/data/search/splitWords.js";
+import { computeConnections } from "./computeConnections.js";
+import { countOccurrences, deriveArticleFields } from "./deriveArticleFields.js";
+import { insertRows } from "./insertRows.js";
+import { writeSearchIndex } from "./writeSearchIndex.js";
+
+/** Returns the rows of each table of schema.sql, by table name. */
+function createTables(library, articles, { images, categoryFileNames }) {
+  const categoryCounts = countOccurrences(articles.flatMap(({ categoryIds }) => categoryIds));
+  const placeCounts = countOccurrences(articles.flatMap(({ placeIds }) => placeIds));
+  return {
+    pack: [
+      {
+        articleCount: articles.length,
+        modelWrittenCount: articles.filter(({ isModelWritten }) => isModelWritten).length,
+        photographCount: images.filter(({ kind }) => kind === "photograph").length,
+      },
+    ],
+    categories: library.categories.map((category) => ({
+      ...category,
+      articleCount: categoryCounts.get(category.id) ?? 0,
+      coverFileName: categoryFileNames[category.id],
+    })),
+    periods: library.periods,
+    sources: library.sources,
+    places: library.places
+      .filter(({ id }) => placeCounts.has(id))
+      .map((place) => ({ ...place, articleCount: placeCounts.get(place.id) })),
+    articles,
+    article_bodies: articles.map((article) => ({
+      ...article,
+      names: encodeApostrophes([article.title, ...article.aliases].join("\n")),
+      text: encodeApostrophes(article.text),
+      facts: JSON.stringify(Object.entries(article.facts)),
+    })),
+    article_credits: articles.map((article) => ({
+      ...article,
+      articleId: article.id,
+      checkedSourceIds: JSON.stringify(article.checkedSourceIds),
+    })),
+    article_categories: articles.flatMap(({ number, categoryIds }) =>
+      categoryIds.map((categoryId) => ({ categoryId, articleNumber: number })),
+    ),
+    article_places: articles.flatMap(({ id, placeIds }) =>
+      placeIds.map((placeId, position) => ({ articleId: id, position, placeId })),
+    ),
+    events: articles.flatMap(({ id, events }) =>
+      events.map((event, index) => ({ ...event, id: `${id}:${index}`, articleId: id })),
+    ),
+    connections: computeConnections(articles),
+    images,
+  };
+}
+
+/** Writes the SQLite file of a pack from a validated `library` and the result of buildArtwork. */
+export function writeDatabase(filePath, library, artwork) {
+  const articles = deriveArticleFields(library, artwork.images);
+  const database = new sqlite.Database(filePath);
+  try {
+    database.exec("PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; BEGIN");
+    database.exec(readFileSync(new URL("./schema.sql", import.meta.url), "utf8"));
+    for (const [tableName, rows] of Object.entries(createTables(library, articles, artwork))) {
+      insertRows(database, tableName, rows);
+    }
+    writeSearchIndex(database, articles);
+    database.exec("COMMIT; VACUUM");
+  } finally {
+    database.close();
+  }
+}

@@ -1,0 +1,42 @@
+import { createHash, randomUUID } from "node:crypto";
+import { readFile, rename, writeFile } from "node:fs/promises";
+import sharp from "sharp";
+
+// An image file is { fileName, width, height, input, webpOptions }, where `input` is the bytes of
+// an SVG document or of a photograph.
+
+const MAX_PHOTOGRAPH_SIZE = 1280;
+const PHOTOGRAPH_WEBP_OPTIONS = { quality: 75, effort: 4 };
+const DRAWING_WEBP_OPTIONS = { quality: 72, effort: 2 };
+
+/** The name is a hash of every input of the encoder, so an existing file is never out of date. */
+function createImageFile(input, { width, height }, webpOptions) {
+  const hash = createHash("sha256")
+    .update(JSON.stringify([width, height, webpOptions, sharp.versions.sharp]))
+    .update(input)
+    .digest("hex");
+  return { fileName: `${hash.slice(0, 20)}.webp`, width, height, input, webpOptions };
+}
+
+export function createDrawingFile(svg, size) {
+  return createImageFile(Buffer.from(svg), size, DRAWING_WEBP_OPTIONS);
+}
+
+export async function createPhotographFile(filePath) {
+  const input = await readFile(filePath);
+  const { width, height } = (await sharp(input).metadata()).autoOrient;
+  const scale = Math.min(1, MAX_PHOTOGRAPH_SIZE / Math.max(width, height));
+  const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+  return createImageFile(input, size, PHOTOGRAPH_WEBP_OPTIONS);
+}
+
+export function encodeImageFile({ input, width, height, webpOptions }) {
+  return sharp(input).autoOrient().resize(width, height).flatten().webp(webpOptions).toBuffer();
+}
+
+/** Writes through a temporary file, so an interrupted build leaves no partial file at `filePath`. */
+export async function writeFileAtomically(filePath, data) {
+  const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+  await writeFile(temporaryPath, data);
+  await rename(temporaryPath, filePath);
+}

@@ -5,19 +5,23 @@ import pMap from "p-map";
 import { assignPigments } from "./assignPigments.js";
 import { drawCategoryEmblem } from "./figures/drawFigure.js";
 import { createDrawingFile, encodeImageFile, writeFileAtomically } from "./imageFiles.js";
-import { preparePicture } from "./preparePicture.js";
+import { prepareLocators, preparePicture } from "./preparePicture.js";
 
 const CATEGORY_SIZE = { width: 384, height: 384 };
 
-async function prepareArticlePictures(article, coverPigment) {
+function getLocator(locators, placeId) {
+  if (!locators.has(placeId)) throw new Error(`Unknown place id "${placeId}"`);
+  return locators.get(placeId);
+}
+
+async function prepareArticlePictures(article, coverPigment, locators) {
   const [cover, ...otherPictures] = article.images;
-  const pictures = [{ ...cover, pigment: coverPigment }, ...otherPictures];
+  const entries = [{ ...cover, pigment: coverPigment }, ...otherPictures];
   try {
-    return await pMap(pictures, async (picture, position) => ({
-      kind: picture.kind,
-      caption: picture.caption,
-      ...(await preparePicture(picture, `${article.id}:${position}`)),
-    }));
+    return [
+      ...(await pMap(entries, (entry, index) => preparePicture(entry, `${article.id}:${index}`))),
+      ...article.placeIds.map((placeId) => getLocator(locators, placeId)),
+    ];
   } catch (error) {
     throw new Error(`Cannot prepare a picture of article "${article.id}": ${error.message}`, {
       cause: error,
@@ -54,13 +58,14 @@ async function writeMissingFiles(files, outputDirectory, onProgress) {
  * after each. Returns the image records of every article (the cover, its other pictures, then a
  * locator map for each of its places) and an object that maps category ids to file names.
  */
-export async function buildArtwork({ articles, categories, outputDirectory, onProgress }) {
+export async function buildArtwork({ articles, places, categories, outputDirectory, onProgress }) {
   const coverPigments = assignPigments(articles);
+  const locators = prepareLocators(places, new Set(articles.flatMap(({ placeIds }) => placeIds)));
   const files = [];
 
   const images = [];
   for (const article of articles) {
-    const pictures = await prepareArticlePictures(article, coverPigments.get(article.id));
+    const pictures = await prepareArticlePictures(article, coverPigments.get(article.id), locators);
     files.push(...pictures.map((picture) => picture.file));
     images.push(...pictures.map((picture, index) => createImageRecord(article.id, index, picture)));
   }

@@ -8,8 +8,14 @@ import { drawGround } from "./figures/ground.js";
 import { HIEROGLYPH_FONT_PATH, measureSign, traceSign } from "./fonts.js";
 import { writeFileAtomically } from "./imageFiles.js";
 import { drawTitleScene } from "./scenes/drawScene.js";
-import { CANVAS_SIZE, CENTER, defineLinearGradient } from "./svg.js";
-import { drawDocument, drawRect, drawStroke } from "./svg.js";
+import {
+  CANVAS_SIZE,
+  CENTER,
+  defineLinearGradient,
+  drawDocument,
+  drawRect,
+  drawStroke,
+} from "./svg.js";
 
 /** Gardiner R20, the emblem of the goddess Seshat. */
 const SESHAT_SIGN = "𓋇";
@@ -34,7 +40,7 @@ function renderTitleScene({ top, fadeTop, bottom, height }) {
   const width = 1170;
   const viewHeight = (CANVAS_SIZE * height) / width;
   const content = [
-    drawTitleScene(),
+    drawTitleScene(top),
     defineLinearGradient(
       "fade",
       [0, fadeTop, 0, bottom],

@@ -1,12 +1,14 @@
 import { DARK_PAGE_COLOR, PIGMENT_NAMES, PIGMENTS } from "./colors.js";
-import { DRAWING_CREDIT, getEmblemCredit, SIGNS_CREDIT } from "./credits.js";
+import { DRAWING_CREDIT, getEmblemCredit, MAP_CREDIT, SIGNS_CREDIT } from "./credits.js";
+import { createLocatorDrawer, LOCATOR_SIZE } from "./diagrams/locatorMap.js";
+import { drawPyramidProfile, PROFILE_SIZE } from "./diagrams/pyramidProfile.js";
 import { drawFigure } from "./figures/drawFigure.js";
 import { createDrawingFile, createPhotographFile } from "./imageFiles.js";
 import { createRandom } from "./random.js";
 import { drawScene } from "./scenes/drawScene.js";
 import { LIGHTS } from "./scenes/lights.js";
 
-// Each function returns { file, color, credit }: an image file, its placeholder colour and a credit.
+// A prepared picture is { kind, caption, file, color, credit }. `color` is its placeholder colour.
 
 const COVER_SIZE = { width: 768, height: 768 };
 
@@ -27,6 +29,14 @@ function prepareScene(picture, seed) {
   };
 }
 
+function preparePyramidProfile(picture) {
+  return {
+    file: createDrawingFile(drawPyramidProfile(picture), PROFILE_SIZE),
+    color: PIGMENTS.lapis.edge,
+    credit: DRAWING_CREDIT,
+  };
+}
+
 async function preparePhotograph({ file, author, licence, sourceUrl }) {
   return {
     file: await createPhotographFile(file),
@@ -41,11 +51,26 @@ const PREPARERS = {
   signs: prepareFigure,
   emblem: prepareFigure,
   scene: prepareScene,
-  "pyramid-profile": (picture, seed) => prepareScene({ name: "pyramids", light: "day" }, seed),
+  "pyramid-profile": preparePyramidProfile,
   photograph: preparePhotograph,
 };
 
 /** Prepares one validated `images` entry. `seed` selects the variation of a drawing. */
-export function preparePicture(picture, seed) {
-  return PREPARERS[picture.kind](picture, seed);
+export async function preparePicture(picture, seed) {
+  const { kind, caption } = picture;
+  return { kind, caption, ...(await PREPARERS[kind](picture, seed)) };
+}
+
+/** Maps each id in the set `placeIds` to the prepared locator map of that one of `places`. */
+export function prepareLocators(places, placeIds) {
+  const drawLocatorMap = createLocatorDrawer(places);
+  const prepareLocator = (place) => ({
+    kind: "locator",
+    caption: `${place.name} on the map. The river and the farmland are schematic.`,
+    file: createDrawingFile(drawLocatorMap(place), LOCATOR_SIZE),
+    color: PIGMENTS.black.center,
+    credit: MAP_CREDIT,
+  });
+  const usedPlaces = places.filter((place) => placeIds.has(place.id));
+  return new Map(usedPlaces.map((place) => [place.id, prepareLocator(place)]));
 }

@@ -13,7 +13,7 @@ import {
 
 const HORIZON_Y = 640;
 const SKY_OFFSETS = [0, 0.36, 0.7, 1];
-const SKY_TINTS = ["#B03A78", "#1E8F9C", "#E8A13A", "#4A3AA8"];
+const SKY_TINTS = ["#B03A78", "#1E8F9C", "#4A3AA8"];
 
 function drawStars({ light, random }, top) {
   return drawRepeated(Math.round(light.starCount * (1 - top / 300)), () => {

@@ -40,10 +40,19 @@ export function assignPigments(articles) {
     if (images[0].pigment) pigments.set(id, images[0].pigment);
     else if (FIGURE_KINDS.includes(images[0].kind)) unassignedIds.push(id);
   }
+  const isAvailable = (id, name) =>
+    neighborIds.get(id).every((neighborId) => pigments.get(neighborId) !== name);
+
+  // First choices are settled before any fallback, so that a fallback cannot displace one.
+  const conflictingIds = [];
   for (const id of sortByHash(unassignedIds, "order")) {
-    const usedNames = neighborIds.get(id).map((neighborId) => pigments.get(neighborId));
+    const [firstChoice] = sortByHash(PIGMENT_NAMES, id);
+    if (isAvailable(id, firstChoice)) pigments.set(id, firstChoice);
+    else conflictingIds.push(id);
+  }
+  for (const id of conflictingIds) {
     const preferredNames = sortByHash(PIGMENT_NAMES, id);
-    pigments.set(id, preferredNames.find((name) => !usedNames.includes(name)) ?? preferredNames[0]);
+    pigments.set(id, preferredNames.find((name) => isAvailable(id, name)) ?? preferredNames[0]);
   }
   return pigments;
 }

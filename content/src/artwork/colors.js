@@ -3,8 +3,8 @@ export const PIGMENTS = {
   lapis: { center: "#27508F", edge: "#0D1C3D", inlay: "#2F93A8" },
   malachite: { center: "#1F7566", edge: "#0A2C29", inlay: "#B04A2C" },
   carnelian: { center: "#A5432B", edge: "#3D130C", inlay: "#1F8483" },
-  ochre: { center: "#9A6A22", edge: "#3A230A", inlay: "#27508F" },
-  faience: { center: "#1E7F96", edge: "#0A2E3C", inlay: "#1B3573" },
+  ochre: { center: "#9A6A22", edge: "#3A230A", inlay: "#235FA8" },
+  faience: { center: "#1E7F96", edge: "#0A2E3C", inlay: "#BE5530" },
   black: { center: "#43321C", edge: "#140D05", inlay: "#1F6A8F" },
 };
 

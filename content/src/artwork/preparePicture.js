@@ -10,7 +10,7 @@ import { LIGHTS } from "./scenes/lights.js";
 
 // A prepared picture is { kind, caption, file, color, credit }. `color` is its placeholder colour.
 
-const COVER_SIZE = { width: 768, height: 768 };
+const COVER_SIZE = { width: 720, height: 720 };
 
 function prepareFigure(picture, seed) {
   const pigment = picture.pigment ?? createRandom(`${seed}:pigment`).pickItem(PIGMENT_NAMES);

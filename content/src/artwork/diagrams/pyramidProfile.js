@@ -15,7 +15,7 @@ const MIN_COLUMN_WIDTH = 270;
 const REFERENCE_COLOR = "#B9CBE8";
 
 /** Returns the units per metre at which `pyramid` and the Great Pyramid fit side by side. */
-export function getProfileScale({ baseMetres, heightMetres }) {
+function getProfileScale({ baseMetres, heightMetres }) {
   const availableWidth = PROFILE_SIZE.width - 2 * MARGIN - GAP;
   return Math.min(
     availableWidth / (baseMetres + GREAT_PYRAMID.baseMetres),

@@ -1,9 +1,12 @@
 import { createRequire } from "node:module";
-import { drawAt, drawElement } from "../svg.js";
+import { drawAt, drawGroup } from "../svg.js";
 import { defineGold } from "./gold.js";
 
 const { icons } = createRequire(import.meta.url)("@iconify-json/game-icons/icons.json");
 const ICON_SIZE = 512;
+
+/** Clockwise degrees that stand up an icon which its author drew diagonally. */
+const UPRIGHT_ROTATIONS = { ankh: 45 };
 
 const EMBLEM_NAMES_BY_AUTHOR = {
   Cathelineau: ["chariot"],
@@ -27,9 +30,13 @@ export function getEmblemAuthor(name) {
 
 /** Draws the emblem `name` in gold, `size` units wide and centred on (x, y). */
 export function drawGoldEmblem(name, { x, y, size }) {
+  const rotation = `rotate(${UPRIGHT_ROTATIONS[name] ?? 0} ${ICON_SIZE / 2} ${ICON_SIZE / 2})`;
   // The icon has its own coordinate system, so it needs its own gradient.
   return drawAt({ x: x - size / 2, y: y - size / 2, scale: size / ICON_SIZE }, [
     defineGold([80, -40, 440, 580], "emblemGold"),
-    drawElement("g", {}, icons[name].body.replaceAll("currentColor", "url(#emblemGold)")),
+    drawGroup(
+      { transform: rotation },
+      icons[name].body.replaceAll("currentColor", "url(#emblemGold)"),
+    ),
   ]);
 }

@@ -17,7 +17,7 @@ export function defineGold(line = [250, 130, 750, 900], id = "gold") {
 
 /** The font's strokes are hairlines at thumbnail size, so each outline is stroked this much wider. */
 function getExtraStrokeWidth(fontSize) {
-  return 2.2 + fontSize * 0.012;
+  return Math.min(5, 2.2 + fontSize * 0.012);
 }
 
 /** Draws sign `placements` in gold. `inlayColor`, if given, fills the areas that they enclose. */

@@ -15,7 +15,7 @@ import {
 } from "../svg.js";
 
 const TILE_SIZE = 125;
-const PATTERN_OPACITY = { "fill-opacity": 0.14 };
+const PATTERN_OPACITY = { "fill-opacity": 0.12 };
 
 function drawTiles(content) {
   const attributes = { id: "tile", width: TILE_SIZE, height: TILE_SIZE };
@@ -81,5 +81,5 @@ export function drawGround(pigment, patternName) {
 
 /** Returns the flat colour of the panel that a gold figure stands on. */
 export function getPanelColor(pigment) {
-  return mixColors(pigment.center, pigment.edge, 0.55);
+  return mixColors(pigment.center, pigment.edge, 0.66);
 }

@@ -7,7 +7,7 @@ import { getSignCorners, layOutSigns } from "./signLayout.js";
 const RADIUS = 362;
 const CONTENT_RADIUS = 322;
 const MAX_FONT_SIZE = 520;
-const EMBLEM_SIZE = 470;
+const EMBLEM_SIZE = 500;
 
 function drawRing(radius, width) {
   return drawCircle(CENTER, CENTER, radius, "none", { stroke: GOLD_PAINT, "stroke-width": width });
@@ -45,7 +45,7 @@ function drawMedallion(pigment, rimName) {
   ];
 }
 
-export function layOutMedallionSigns(signs) {
+function layOutMedallionSigns(signs) {
   return layOutSigns(signs, { x: CENTER, y: CENTER }, (block) => {
     const distances = getSignCorners(block).map(([x, y]) => Math.hypot(x, y));
     return Math.min(MAX_FONT_SIZE, CONTENT_RADIUS / Math.max(...distances));

@@ -24,7 +24,7 @@ function getCapsuleScale(block, radius, halfHeight) {
   return Math.min(...scales);
 }
 
-/** Returns the narrowest cartouche in which `signs` are legible, or else the widest. */
+/** Returns the narrowest cartouche in which `signs` are legible or nearly as large as possible. */
 export function layOutCartouche(signs) {
   const { centerY, height, padding, maxFontSize } = CARTOUCHE;
   const layouts = CARTOUCHE_WIDTHS.map((width) => {
@@ -33,8 +33,11 @@ export function layOutCartouche(signs) {
     );
     return { width, top: centerY - height / 2, height, placements };
   });
-  const isLegible = ({ placements }) => placements.some((it) => it.fontSize >= LEGIBLE_FONT_SIZE);
-  return layouts.find(isLegible) ?? layouts.at(-1);
+  const fontSizes = layouts.map(({ placements }) =>
+    Math.max(...placements.map((it) => it.fontSize)),
+  );
+  const minFontSize = Math.min(LEGIBLE_FONT_SIZE, Math.max(...fontSizes) * 0.93);
+  return layouts[fontSizes.findIndex((fontSize) => fontSize >= minFontSize)];
 }
 
 function traceCapsule({ width, top, height }, inset) {

@@ -61,18 +61,23 @@ function applyImport(article, imported) {
   return { ...article, ...fields, bodyFile, images, isModelWritten: false };
 }
 
+function readDirectory(contentDirectory, directoryName, getSchema, problems) {
+  return listMarkdownFiles(contentDirectory, directoryName)
+    .filter((file) => parseRecord(idSchema, path.basename(file, ".md"), file, problems))
+    .map((file) => readDocument(contentDirectory, file, getSchema, problems))
+    .filter(Boolean);
+}
+
+/** Reads `articles/` alone, and appends every invalid file to `problems`. */
+export function readOwnArticles(contentDirectory, problems) {
+  return readDirectory(contentDirectory, "articles", () => articleSchema, problems);
+}
+
 /** Reads `articles/`, overlays `imported/`, and appends every invalid file to `problems`. */
 export function readArticles(contentDirectory, problems) {
-  const readDirectory = (directoryName, getSchema) =>
-    listMarkdownFiles(contentDirectory, directoryName)
-      .filter((file) => parseRecord(idSchema, path.basename(file, ".md"), file, problems))
-      .map((file) => readDocument(contentDirectory, file, getSchema, problems))
-      .filter(Boolean);
-
-  const ownArticles = readDirectory("articles", () => articleSchema);
-  const imports = readDirectory("imported", (body) =>
-    body ? importedArticleSchema : importedPhotographsSchema,
-  );
+  const ownArticles = readOwnArticles(contentDirectory, problems);
+  const getImportSchema = (body) => (body ? importedArticleSchema : importedPhotographsSchema);
+  const imports = readDirectory(contentDirectory, "imported", getImportSchema, problems);
 
   const ownIds = new Set(ownArticles.map(({ id }) => id));
   for (const { id, file } of imports.filter(({ id }) => !ownIds.has(id))) {

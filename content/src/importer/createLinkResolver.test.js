@@ -1,0 +1,34 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { createLinkResolver } from "./createLinkResolver.js";
+
+const MEMPHIS = {
+  id: "memphis",
+  title: "Memphis",
+  aliases: ["City"],
+  wikipediaTitle: "Memphis, Egypt",
+};
+const THEBES = {
+  id: "thebes",
+  title: "Thebes",
+  aliases: ["City"],
+  wikipediaTitle: "Thebes, Egypt",
+};
+const resolveLink = createLinkResolver([MEMPHIS, THEBES], [{ article: THEBES, title: "Waset" }]);
+
+test("a link resolves by wikipediaTitle", () => {
+  assert.equal(resolveLink({ title: "memphis,_Egypt" }), "memphis");
+});
+
+test("a link resolves by the title that wikipediaTitle redirects to", () => {
+  assert.equal(resolveLink({ title: "Waset" }), "thebes");
+});
+
+test("our own title resolves only a redirect link", () => {
+  assert.equal(resolveLink({ title: "Memphis", isRedirect: true }), "memphis");
+  assert.equal(resolveLink({ title: "Memphis", isRedirect: false }), null);
+});
+
+test("an alias of two articles resolves to neither", () => {
+  assert.equal(resolveLink({ title: "City", isRedirect: true }), null);
+});

@@ -40,19 +40,23 @@ export function assignPigments(articles) {
     if (images[0].pigment) pigments.set(id, images[0].pigment);
     else if (FIGURE_KINDS.includes(images[0].kind)) unassignedIds.push(id);
   }
-  const isAvailable = (id, name) =>
-    neighborIds.get(id).every((neighborId) => pigments.get(neighborId) !== name);
+  const preferences = new Map(unassignedIds.map((id) => [id, sortByHash(PIGMENT_NAMES, id)]));
+  const isAvailable = (id, name, choices) =>
+    neighborIds.get(id).every((neighborId) => choices.get(neighborId) !== name);
 
-  // First choices are settled before any fallback, so that a fallback cannot displace one.
+  // An article keeps its first choice unless an earlier neighbour has the same first choice, even
+  // one that the neighbour then loses. The outcome thus depends on direct neighbours only.
+  const firstChoices = new Map(pigments);
   const conflictingIds = [];
   for (const id of sortByHash(unassignedIds, "order")) {
-    const [firstChoice] = sortByHash(PIGMENT_NAMES, id);
-    if (isAvailable(id, firstChoice)) pigments.set(id, firstChoice);
+    const [firstChoice] = preferences.get(id);
+    if (isAvailable(id, firstChoice, firstChoices)) pigments.set(id, firstChoice);
     else conflictingIds.push(id);
+    firstChoices.set(id, firstChoice);
   }
   for (const id of conflictingIds) {
-    const preferredNames = sortByHash(PIGMENT_NAMES, id);
-    pigments.set(id, preferredNames.find((name) => isAvailable(id, name)) ?? preferredNames[0]);
+    const names = preferences.get(id);
+    pigments.set(id, names.find((name) => isAvailable(id, name, pigments)) ?? names[0]);
   }
   return pigments;
 }

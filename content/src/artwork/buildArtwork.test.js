@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
+import { mkdtemp, readdir, rm, truncate, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import test, { afterEach, beforeEach } from "node:test";
@@ -111,6 +111,15 @@ test("names the article whose photograph is not an image", async () => {
   await assert.rejects(
     buildArticles([createArticle("sphinx", { images: [photograph] })]),
     /article "sphinx"/,
+  );
+});
+
+test("names the path of a truncated photograph", async () => {
+  const photograph = await createPhotograph(800, 600);
+  await truncate(photograph.file, 1000);
+  await assert.rejects(
+    buildArticles([createArticle("sphinx", { images: [photograph] })]),
+    /sphinx\.jpg/,
   );
 });
 

@@ -60,7 +60,7 @@ function renderTitleScene({ top, fadeTop, bottom, height }) {
 /** Writes the app's icons, its title scenes and the hieroglyph font into `outputDirectory`. */
 export async function buildIdentity(outputDirectory) {
   const icon = [drawGround(PIGMENTS.lapis, "rays"), drawSeshatSign({ height: 720 })];
-  const notificationIcon = drawSeshatSign({ height: 880, paint: "#FFF", strokeRatio: 0.03 });
+  const notificationIcon = drawSeshatSign({ height: 880, paint: "#FFF", strokeRatio: 0.02 });
   const images = {
     "icon.png": renderSquare(icon, 1024).flatten().png(),
     // Android guarantees only the central circle of 66/108 of the width.
@@ -68,7 +68,7 @@ export async function buildIdentity(outputDirectory) {
     "notification-icon.png": renderSquare(notificationIcon, 96).png(),
     "splash.png": renderSquare(drawSeshatSign({ height: 640 }), 1024).png(),
     "onboarding.webp": renderTitleScene({ top: -400, fadeTop: 900, bottom: 1020, height: 1700 }),
-    "upgrade.webp": renderTitleScene({ top: 130, fadeTop: 700, bottom: 890, height: 900 }),
+    "upgrade.webp": renderTitleScene({ top: 90, fadeTop: 690, bottom: 852, height: 900 }),
   };
 
   await mkdir(outputDirectory, { recursive: true });

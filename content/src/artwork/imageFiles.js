@@ -3,7 +3,7 @@ import { readFile, rename, writeFile } from "node:fs/promises";
 import sharp from "sharp";
 
 // An image file is { fileName, width, height, input, webpOptions }, where `input` is the bytes of
-// an SVG document or of a photograph.
+// an SVG document or of a photograph. A photograph also has a `sourcePath`.
 
 const MAX_PHOTOGRAPH_SIZE = 1280;
 const PHOTOGRAPH_WEBP_OPTIONS = { quality: 75, effort: 4 };
@@ -27,11 +27,20 @@ export async function createPhotographFile(filePath) {
   const { width, height } = (await sharp(input).metadata()).autoOrient;
   const scale = Math.min(1, MAX_PHOTOGRAPH_SIZE / Math.max(width, height));
   const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
-  return createImageFile(input, size, PHOTOGRAPH_WEBP_OPTIONS);
+  return { ...createImageFile(input, size, PHOTOGRAPH_WEBP_OPTIONS), sourcePath: filePath };
 }
 
-export function encodeImageFile({ input, width, height, webpOptions }) {
-  return sharp(input).autoOrient().resize(width, height).flatten().webp(webpOptions).toBuffer();
+export async function encodeImageFile({ fileName, input, width, height, webpOptions, sourcePath }) {
+  try {
+    return await sharp(input)
+      .autoOrient()
+      .resize(width, height)
+      .flatten()
+      .webp(webpOptions)
+      .toBuffer();
+  } catch (error) {
+    throw new Error(`Cannot encode ${sourcePath ?? fileName}: ${error.message}`, { cause: error });
+  }
 }
 
 /** Writes through a temporary file, so an interrupted build leaves no partial file at `filePath`. */

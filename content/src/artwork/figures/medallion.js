@@ -6,7 +6,7 @@ import { getSignCorners, layOutSigns } from "./signLayout.js";
 
 const RADIUS = 362;
 const CONTENT_RADIUS = 322;
-const MAX_FONT_SIZE = 520;
+const MAX_FONT_SIZE = 720;
 const EMBLEM_SIZE = 500;
 
 function drawRing(radius, width) {

@@ -1,7 +1,7 @@
 import { drawAt, drawPolygon, drawRect, drawRepeated } from "../svg.js";
 import { drawCaravan, drawPerson } from "./parts/actors.js";
 import { drawBlock, drawDoorway } from "./parts/masonry.js";
-import { drawFramingPalms, drawGrove } from "./parts/palms.js";
+import { drawFramingPalms, drawGrove, drawPalm } from "./parts/palms.js";
 import { drawBushes, drawReeds } from "./parts/plants.js";
 import { addHaze, drawFrustum, drawPyramid } from "./parts/pyramidShapes.js";
 import {
@@ -176,7 +176,7 @@ export function drawMastabas(context) {
 export function drawGizaPlateau(context) {
   const { light } = context;
   const farContext = { ...context, light: addHaze(light, 0.3) };
-  const grove = { y: 985, color: light.foreground };
+  const palm = { y: 1040, color: light.foreground };
   return [
     drawFarHills(context, 690, 60),
     drawPyramid(farContext, { x: 190, y: 712, height: 215, corner: 0.3 }),
@@ -186,7 +186,8 @@ export function drawGizaPlateau(context) {
     drawDune(context, { y: 760, amplitude: 24, color: light.sand[1] }),
     drawCaravan(context, { x: 600, y: 800, scale: 0.7 }),
     drawForegroundDunes(context, 850),
-    drawGrove(context, { ...grove, left: 30, right: 230, count: 2, height: 420 }),
-    drawGrove(context, { ...grove, left: 880, right: 970, count: 1, height: 420 }),
+    drawPalm(context, { ...palm, x: 40, height: 360 }),
+    drawPalm(context, { ...palm, x: 190, height: 270 }),
+    drawPalm(context, { ...palm, x: 950, height: 340 }),
   ];
 }

@@ -2,7 +2,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import expoConfig from "eslint-config-expo/flat.js";
 import globals from "globals";
 
-const TEST_FILES = ["**/*.test.{js,jsx}", "frontend/test/**"];
+const TEST_FILES = ["**/*.test.{js,jsx}", "{frontend,backend}/test/**"];
 const SHARED_LAYERS = ["components", "data", "services", "store", "theme"].map(
   (layer) => `./frontend/src/${layer}`,
 );

@@ -1,4 +1,3 @@
-// eslint-disable-next-line import/no-restricted-paths -- test helpers may use the fakes in dev/
 import { startFakeModel } from "../../dev/model-fake.js";
 import { startBackend } from "../src/backend.js";
 import { parseConfig } from "../src/config/env.js";

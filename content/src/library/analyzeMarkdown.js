@@ -11,7 +11,7 @@ function getInlineText(token) {
 
 /**
  * Returns the plain `text` of `markdown` (one line for each paragraph, heading, list item or table
- * row), its link targets in order of appearance, and the sources of its figures.
+ * row, and a blank line between sections), its link targets, and the sources of its figures.
  */
 export function analyzeMarkdown(markdown) {
   const tokens = markdownParser.parse(markdown, {});
@@ -19,7 +19,8 @@ export function analyzeMarkdown(markdown) {
   tokens.forEach((token, index) => {
     if (token.type !== "inline") return;
     const continuesTableRow = ["td_close", "th_close"].includes(tokens[index - 2]?.type);
-    const text = getInlineText(token);
+    const opensSection = tokens[index - 1].tag === "h2" && lines.length > 0;
+    const text = (opensSection ? "\n" : "") + getInlineText(token);
     lines.push(continuesTableRow ? `${lines.pop()} · ${text}` : text);
   });
 

@@ -17,7 +17,8 @@ export function dropUnwrittenSubjects(contentDirectory, { articles }) {
     article.bodyMarkdown = unlink(article.bodyMarkdown);
     article.linkTargets = article.linkTargets.filter((id) => !unwrittenIds.has(id));
     article.relatedIds = article.relatedIds.filter((id) => !unwrittenIds.has(id));
-    for (const [label, value] of Object.entries(article.facts)) article.facts[label] = unlink(value);
+    for (const [label, value] of Object.entries(article.facts))
+      article.facts[label] = unlink(value);
   }
   return unwrittenIds;
 }

@@ -29,7 +29,8 @@ export function getDatabasePath(assetDirectory = ASSET_DIRECTORY) {
 function* describeFiles(filePath) {
   const stats = statSync(filePath);
   if (stats.isDirectory()) {
-    for (const name of readdirSync(filePath).sort()) yield* describeFiles(path.join(filePath, name));
+    for (const name of readdirSync(filePath).sort())
+      yield* describeFiles(path.join(filePath, name));
   } else if (!filePath.endsWith(".test.js")) {
     yield `${filePath} ${stats.size} ${stats.mtimeMs}`;
   }

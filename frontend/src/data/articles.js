@@ -8,9 +8,10 @@ const ORDER_COLUMNS = { date: "number", title: "sortTitle" };
 
 /** The public part of an article, or null. It never includes the body. */
 export function getArticle(database, articleId) {
-  const [article] = database.all(`SELECT ${ARTICLE_COLUMNS}, summary FROM articles WHERE id = ?`, [
-    articleId,
-  ]);
+  const [article] = database.all(
+    `SELECT ${ARTICLE_COLUMNS}, number, summary FROM articles WHERE id = ?`,
+    [articleId],
+  );
   return article ?? null;
 }
 
@@ -23,11 +24,11 @@ export function getArticleBody(database, articleId) {
 }
 
 /** The articles of `articleIds` in that order, without the ids that the pack lacks. */
-export function listArticlesByIds(database, articleIds) {
+export function listArticlesByIds(database, articleIds, limit = articleIds.length) {
   return database.all(
     `SELECT ${ARTICLE_COLUMNS} FROM json_each(?) AS ids
-     CROSS JOIN articles ON articles.id = ids.value ORDER BY ids.key`,
-    [JSON.stringify(articleIds)],
+     CROSS JOIN articles ON articles.id = ids.value ORDER BY ids.key LIMIT ?`,
+    [JSON.stringify(articleIds), limit],
   );
 }
 

@@ -19,7 +19,8 @@ export function correctWords(database, words) {
   const unknownWords = words.filter((word) => getArticleCount(database, word) === 0);
   if (unknownWords.length === 0 || unknownWords.length > MAX_CORRECTED_WORD_COUNT) return null;
 
-  const isIncomplete = (word) => word === words.at(-1) && listCompletions(database, word).length > 0;
+  const isIncomplete = (word) =>
+    word === words.at(-1) && listCompletions(database, word).length > 0;
   const candidates = listCombinations(
     words.map((word) => {
       if (!unknownWords.includes(word)) return [word];

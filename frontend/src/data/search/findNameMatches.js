@@ -36,7 +36,8 @@ function createNameExpression(words) {
   const lastWord = words.at(-1);
   if (/^\d+$/.test(lastWord)) return wholeWords;
   const leadingWords = omitStopWords(words).filter((word) => word !== lastWord);
-  const leadingTerms = leadingWords.length > 0 ? `${quoteAll(listSignificantWords(leadingWords))} AND ` : "";
+  const leadingTerms =
+    leadingWords.length > 0 ? `${quoteAll(listSignificantWords(leadingWords))} AND ` : "";
   return `(${wholeWords}) OR (${leadingTerms}"${lastWord}"*)`;
 }
 

@@ -1,0 +1,4 @@
+export const offlineNetwork = {
+  checkIsOnline: async () => false,
+  subscribe: () => () => {},
+};

@@ -1,0 +1,33 @@
+import { spawn } from "node:child_process";
+import { copyFileSync, mkdirSync } from "node:fs";
+import { createRequire } from "node:module";
+import path from "node:path";
+
+const require = createRequire(import.meta.url);
+
+export const DEV_DIRECTORY = path.resolve(import.meta.dirname, "..");
+
+function copySqliteFiles() {
+  const sourceDirectory = path.dirname(require.resolve("@sqlite.org/sqlite-wasm/sqlite3.wasm"));
+  const publicDirectory = path.join(DEV_DIRECTORY, "public");
+  mkdirSync(publicDirectory, { recursive: true });
+  for (const fileName of ["sqlite3.js", "sqlite3.wasm"]) {
+    copyFileSync(path.join(sourceDirectory, fileName), path.join(publicDirectory, fileName));
+  }
+}
+
+/** Runs the Expo CLI on the dev project, without the network. Returns the child process. */
+export function runExpo(commandArguments, env = {}) {
+  copySqliteFiles();
+  return spawn(process.execPath, [require.resolve("expo/bin/cli"), ...commandArguments], {
+    cwd: DEV_DIRECTORY,
+    stdio: "inherit",
+    env: {
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      EXPO_UNSTABLE_HEADLESS: "1",
+      ...process.env,
+      ...env,
+    },
+  });
+}

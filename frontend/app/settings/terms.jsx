@@ -1,0 +1,5 @@
+import LegalScreen from "../../src/features/legal/LegalScreen.jsx";
+
+export default function TermsRoute() {
+  return <LegalScreen document="terms" />;
+}

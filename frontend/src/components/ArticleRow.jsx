@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../theme/layout.js";
+import AppText from "./AppText.jsx";
+import Card from "./Card.jsx";
+import { formatArticleEra } from "./formatEra.js";
+import LockIcon from "./LockIcon.jsx";
+import Thumbnail from "./Thumbnail.jsx";
+
+/** `title` replaces the title element, `detail` replaces the era, and `children` follow it. */
+export default function ArticleRow({ article, lockState, title, detail, children, ...cardProps }) {
+  const { t } = useTranslation();
+  const detailText = detail ?? formatArticleEra(article);
+
+  return (
+    <Card
+      aria-label={t(`articleLabel.${lockState}`, { title: article.title, detail: detailText })}
+      style={styles.row}
+      {...cardProps}
+    >
+      <Thumbnail item={article} />
+      <View style={styles.text}>
+        {title ?? <AppText variant="rowTitle">{article.title}</AppText>}
+        <AppText variant="detail" color="secondary">
+          {detailText}
+        </AppText>
+        {children}
+      </View>
+      <LockIcon lockState={lockState} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingRight: spacing.lg },
+  text: { flex: 1, gap: spacing.xxs },
+});

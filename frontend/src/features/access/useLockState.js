@@ -1,0 +1,6 @@
+import { useSelector } from "react-redux";
+import { selectLockState } from "./accessRules.js";
+
+export function useLockState(articleId) {
+  return useSelector((state) => selectLockState(state, articleId));
+}

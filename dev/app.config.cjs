@@ -7,5 +7,4 @@ module.exports = {
   ...config,
   platforms: [...config.platforms, "web"],
   web: { output: "single", favicon: config.icon },
-  extra: { router: { root: "../frontend/app" } },
 };

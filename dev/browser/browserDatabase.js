@@ -5,7 +5,7 @@ import { packFile } from "../../frontend/assets/content/index.js";
 async function loadSqlite() {
   await new Promise((resolve, reject) => {
     const script = Object.assign(document.createElement("script"), {
-      src: "/sqlite3.js?sqlite3.dir=/",
+      src: "/sqlite3.js",
       onload: resolve,
       onerror: () => reject(new Error("Cannot load /sqlite3.js")),
     });

@@ -25,7 +25,8 @@ export function runExpo(commandArguments, env = {}) {
     env: {
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
-      EXPO_UNSTABLE_HEADLESS: "1",
+      // Headless mode skips the DevTools download, but also the QR code that a terminal should show.
+      EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? "0" : "1",
       ...process.env,
       ...env,
     },

@@ -1,0 +1,59 @@
+import { switchAccount } from "../../dev/accounts.js";
+import { createDevServices } from "../../dev/createDevServices.js";
+import { createFakeNotifications } from "../../dev/notifications-fake.js";
+import DeviceTimePicker from "../src/services/DeviceTimePicker.jsx";
+import { database } from "./pack.js";
+
+/** AsyncStorage in memory. `shouldFail(operation, key)` makes a "read" or a "write" reject. */
+export function createFakeStorage() {
+  const values = new Map();
+  const storage = {
+    values,
+    shouldFail: () => false,
+    getAllKeys: async () => [...values.keys()],
+    getItem: (key) => run("read", key, () => values.get(key) ?? null),
+    setItem: (key, value) => run("write", key, () => void values.set(key, value)),
+    removeItem: (key) => run("write", key, () => void values.delete(key)),
+    readData: (key) => JSON.parse(values.get(key) ?? "{}").data,
+    writeData: (key, data) => values.set(key, JSON.stringify({ version: 1, data })),
+  };
+  async function run(operation, key, perform) {
+    if (storage.shouldFail(operation, key)) throw new Error(`Cannot ${operation} ${key}`);
+    return perform();
+  }
+  return storage;
+}
+
+function createFakeNetwork() {
+  const listeners = new Set();
+  let isOnline = true;
+  return {
+    checkIsOnline: async () => isOnline,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setIsOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}
+
+/**
+ * The services of a phone with a fresh install of a test account, which outlive each launch.
+ * The stand-ins read `flags` on every call, so a test can change them. `settings` are stored first.
+ */
+export async function createDevice({ account = "free", flags = {}, settings } = {}) {
+  const platformServices = {
+    database: { open: async () => database },
+    storage: createFakeStorage(),
+    secureStorage: createFakeStorage(),
+    network: createFakeNetwork(),
+    notifications: createFakeNotifications(flags),
+    TimePicker: DeviceTimePicker,
+  };
+  await switchAccount(platformServices, account);
+  platformServices.storage.writeData("seshat.settings", { isOnboarded: true, ...settings });
+  return { ...(await createDevServices(platformServices, flags)), flags };
+}

@@ -1,3 +1,6 @@
+// A zone with daylight saving time, for the tests of reminders.
+process.env.TZ = "Europe/London";
+
 const TRANSFORMED_PACKAGES = [
   "@?expo",
   "@?react-native",

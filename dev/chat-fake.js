@@ -9,8 +9,8 @@ export function createFakeChat(flags = {}) {
       if (flags.chat === "limit") throw new ChatServerError(429, "daily_limit");
       if (flags.chat === "network") throw new TypeError("Network request failed");
       if (flags.chat === "delay") await new Promise((resolve) => setTimeout(resolve, DELAY_MS));
-      const [firstParagraph] = article.text.split("\n");
-      return { answer: firstParagraph, citedArticleIds: [article.id] };
+      const [openingSentences] = /^(?:.*?\w\w\.(?:\s|$)){0,2}/.exec(article.text);
+      return { answer: openingSentences.trim() || article.title, citedArticleIds: [article.id] };
     },
   };
 }

@@ -1,14 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { deviceNetwork } from "../../frontend/src/services/deviceNetwork.js";
 import { createFakeNotifications } from "../notifications-fake.js";
+import { createFakeSecureStorage } from "../secure-storage-fake.js";
 import { browserDatabase } from "./browserDatabase.js";
 import FakeTimePicker from "./FakeTimePicker.jsx";
-
-const fakeSecureStorage = {
-  getItem: (key) => AsyncStorage.getItem(`dev.secure.${key}`),
-  setItem: (key, value) => AsyncStorage.setItem(`dev.secure.${key}`, value),
-  removeItem: (key) => AsyncStorage.removeItem(`dev.secure.${key}`),
-};
 
 // Read at import, before the router rewrites the address.
 const flags = Object.fromEntries(new URLSearchParams(window.location.search));
@@ -18,7 +13,7 @@ export async function preparePlatform() {
   const services = {
     database: browserDatabase,
     storage: AsyncStorage,
-    secureStorage: fakeSecureStorage,
+    secureStorage: createFakeSecureStorage(AsyncStorage),
     network: deviceNetwork,
     notifications: createFakeNotifications(flags),
     TimePicker: FakeTimePicker,

@@ -8,7 +8,7 @@ import { createDevice } from "./createDevice.js";
 const appStateListeners = new Set();
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: new Date(2027, 0, 11, 9) });
   AppState.addEventListener = (_event, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };

@@ -7,6 +7,7 @@ const CSV_OPTIONS = {
   bom: true,
   columns: true,
   info: true,
+  relax_column_count_less: true,
   skip_empty_lines: true,
   skip_records_with_empty_values: true,
   trim: true,

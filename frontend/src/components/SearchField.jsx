@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { radii, sizes, spacing } from "../theme/layout.js";
@@ -11,6 +12,7 @@ export default function SearchField({ label, trailing, style, ...inputProps }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
 
   const clearButton = inputProps.value !== "" && (
     <IconButton
@@ -22,7 +24,7 @@ export default function SearchField({ label, trailing, style, ...inputProps }) {
   );
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={[styles.field, isFocused && styles.focused, style]}>
       {!trailing && <Icon name="magnify" color="secondary" />}
       <TextInput
         aria-label={label}
@@ -34,6 +36,8 @@ export default function SearchField({ label, trailing, style, ...inputProps }) {
         autoCorrect={false}
         maxFontSizeMultiplier={maxFontScales.title}
         style={styles.input}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         {...inputProps}
       />
       {trailing ?? clearButton}
@@ -53,6 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  focused: { borderColor: colors.gold },
   input: {
     flex: 1,
     minWidth: 0,
@@ -60,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: textStyles.body.fontFamily,
     fontSize: textStyles.button.fontSize,
     color: colors.text,
+    outlineStyle: "solid",
     outlineWidth: 0,
   },
 }));

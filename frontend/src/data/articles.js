@@ -52,10 +52,12 @@ export function listArticles(database, options) {
   );
 }
 
-/** The featured articles, most prominent first. */
+/** The most prominent featured article of each category, then the second of each, and so on. */
 export function listFeaturedArticles(database, limit) {
   return database.all(
-    `SELECT ${ARTICLE_COLUMNS} FROM articles WHERE featured ORDER BY prominence DESC LIMIT ?`,
+    `SELECT ${ARTICLE_COLUMNS} FROM articles WHERE featured
+     ORDER BY row_number() OVER (PARTITION BY categoryName ORDER BY prominence DESC), prominence DESC
+     LIMIT ?`,
     [limit],
   );
 }

@@ -24,6 +24,11 @@ function listDeletions(word) {
   return [...word].map((_, index) => word.slice(0, index) + word.slice(index + 1));
 }
 
+/** A typing error can make or break a pair such as "sh", so letters go before and after folding. */
+function listSoundDeletions(word) {
+  return [...listDeletions(foldSounds(word)), ...listDeletions(word).map(foldSounds)];
+}
+
 /** Egyptian was written without vowels, so the vowels of a name vary more than its consonants. */
 function listSkeletonKeys(sounds) {
   const skeleton = sounds.replace(/[aeiou]/g, "");
@@ -42,13 +47,13 @@ export function createIndexSpellingKeys({ word, articleCount, nameProminence }) 
   const isNameWord = nameProminence > 0;
   if (!isCorrectable(word) || (!isNameWord && articleCount < MIN_ARTICLE_COUNT)) return [];
   const sounds = foldSounds(word);
-  const deletions = isNameWord ? listDeletions(sounds) : [];
+  const deletions = isNameWord ? listSoundDeletions(word) : [];
   return [...new Set([sounds, ...deletions, ...listSkeletonKeys(sounds)])];
 }
 
 export function createQuerySpellingKeys(word) {
   const sounds = foldSounds(word);
-  const deletions = [...listDeletions(sounds), ...listDeletions(word).map(foldSounds)];
+  const deletions = listSoundDeletions(word);
   const doubleDeletions =
     word.length >= MIN_LENGTH_FOR_TWO_DELETIONS ? listDeletions(sounds).flatMap(listDeletions) : [];
   return [...new Set([sounds, ...deletions, ...doubleDeletions, ...listSkeletonKeys(sounds)])];

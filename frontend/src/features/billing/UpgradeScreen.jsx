@@ -26,7 +26,7 @@ import { ManageSubscriptionRow, PlanRow } from "./PlanRows.jsx";
 import { usePurchase } from "./usePurchase.js";
 import { useRestore } from "./useRestore.js";
 
-const SCENE_HEIGHT_RATIO = 0.25;
+const SCENE_HEIGHT_RATIO = 0.29;
 const MAX_PANEL_WIDTH = 520;
 
 function Benefit({ icon = "check", text }) {

@@ -69,6 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.md - 1,
     paddingBottom: spacing.md - 1,
     color: colors.text,
+    outlineStyle: "solid",
     outlineWidth: 0,
   },
   emptyInput: { height: sizes.touchTarget },

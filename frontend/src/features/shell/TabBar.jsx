@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
@@ -7,11 +8,12 @@ import Touchable from "../../components/Touchable.jsx";
 import { useFloatingBarOffset } from "../../components/useBottomInset.js";
 import { useIsKeyboardVisible } from "../../components/useIsKeyboardVisible.js";
 import { radii, shadows, sizes, spacing } from "../../theme/layout.js";
-import { createThemedStyles } from "../../theme/ThemeProvider.jsx";
+import { createThemedStyles, useTheme } from "../../theme/ThemeProvider.jsx";
 import { maxFontScales } from "../../theme/typography.js";
 
 const MAX_BAR_WIDTH = 520;
 const BAR_PADDING = 6;
+const FADE_LOCATIONS = [0, 0.7];
 const CAPSULE_SPRING = { damping: 22, stiffness: 240, mass: 1 };
 
 /** The tabs in order, by route name. */
@@ -26,6 +28,7 @@ export const TABS = {
 export default function TabBar({ state, navigation }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const bottom = useFloatingBarOffset();
   const isKeyboardVisible = useIsKeyboardVisible();
   const barWidth = Math.min(useWindowDimensions().width - 2 * spacing.lg, MAX_BAR_WIDTH);
@@ -44,31 +47,39 @@ export default function TabBar({ state, navigation }) {
   if (isKeyboardVisible) return null;
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom, width: barWidth }]}>
-      <Animated.View style={[styles.capsule, { width: tabWidth }, capsuleStyle]} />
-      {state.routes.map((route, index) => {
-        const { icon, activeIcon, color = "text" } = TABS[route.name];
-        const isActive = index === state.index;
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isActive}
-            style={styles.tab}
-            onPress={() => handlePress(route)}
-          >
-            <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
-            <AppText variant="caption" color={color} maxFontSizeMultiplier={maxFontScales.fixed}>
-              {t(`tabs.${route.name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <LinearGradient
+        colors={[`${colors.page}00`, colors.page]}
+        locations={FADE_LOCATIONS}
+        style={[styles.fade, { height: bottom + sizes.tabBar + spacing.sm }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom, width: barWidth }]}>
+        <Animated.View style={[styles.capsule, { width: tabWidth }, capsuleStyle]} />
+        {state.routes.map((route, index) => {
+          const { icon, activeIcon, color = "text" } = TABS[route.name];
+          const isActive = index === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isActive}
+              style={styles.tab}
+              onPress={() => handlePress(route)}
+            >
+              <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
+              <AppText variant="caption" color={color} maxFontSizeMultiplier={maxFontScales.fixed}>
+                {t(`tabs.${route.name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  fade: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "none" },
   bar: {
     position: "absolute",
     alignSelf: "center",

@@ -66,14 +66,25 @@ async function importMatch(match, context) {
   return photographs.size;
 }
 
+function reportBroaderPages(matches, report) {
+  for (const { article, file, title } of matches) {
+    if (article.wikipediaIsBroader) {
+      report(file, `broader page "${title}": skipped unless --only names ${article.id}`);
+    }
+  }
+}
+
 /**
  * Imports the pages in `inputDirectory` and lists what is still missing. `selectedIds` limits both
- * to some of `articles`. Calls `report(name, message)` for everything that it skips.
+ * to some of `articles`; the default is every article without `wikipediaIsBroader`. Calls
+ * `report(name, message)` for everything that it skips.
  */
 export async function importDirectory(options) {
   const { articles, selectedIds, inputDirectory, outputDirectory, baseUrl, report } = options;
-  const isSelected = ({ id }) => !selectedIds || selectedIds.includes(id);
+  const isSelected = ({ id, wikipediaIsBroader }) =>
+    selectedIds ? selectedIds.includes(id) : !wikipediaIsBroader;
   const { matches, missingArticles } = matchPages(inputDirectory, articles, report);
+  if (!selectedIds) reportBroaderPages(matches, report);
   const photographStore = createPhotographStore({ inputDirectory, outputDirectory, report });
   const context = {
     ...options,

@@ -48,6 +48,7 @@ export const articleSchema = v.pipe(
     events: v.nullish(v.array(eventSchema), []),
     images: v.pipe(v.array(pictureSchema), v.nonEmpty("must hold a cover")),
     wikipediaTitle: text,
+    wikipediaIsBroader: v.optional(v.boolean(), false),
     checkedSourceIds: uniqueIds,
   }),
   checkYearOrder("eraStartYear", "eraEndYear"),

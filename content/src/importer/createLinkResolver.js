@@ -11,13 +11,25 @@ function indexNames(articles) {
   return idsByName;
 }
 
+/**
+ * A broader page is a link target only if `title` is the article's title or alias, so that a link
+ * to "Throne" does not open the article on one throne.
+ */
+function isLinkTarget({ article, title }) {
+  if (!article.wikipediaIsBroader) return true;
+  return [article.title, ...article.aliases].map(getTitleKey).includes(getTitleKey(title));
+}
+
 /** Returns a function from a Wikipedia link to the id of our article, or to null. */
 export function createLinkResolver(articles, matches) {
   const idsByName = indexNames(articles);
-  const idsByWikipediaTitle = new Map([
-    ...articles.map(({ id, wikipediaTitle }) => [getTitleKey(wikipediaTitle), id]),
-    ...matches.map(({ article, title }) => [getTitleKey(title), article.id]),
-  ]);
+  const pages = [
+    ...articles.map((article) => ({ article, title: article.wikipediaTitle })),
+    ...matches,
+  ];
+  const idsByWikipediaTitle = new Map(
+    pages.filter(isLinkTarget).map(({ article, title }) => [getTitleKey(title), article.id]),
+  );
 
   // A page does not state where a redirect link leads, so our own names stand for its target. Any
   // other link with such a name, like "Memphis", is a different Wikipedia page.

@@ -32,3 +32,20 @@ test("our own title resolves only a redirect link", () => {
 test("an alias of two articles resolves to neither", () => {
   assert.equal(resolveLink({ title: "City", isRedirect: true }), null);
 });
+
+const THRONE = {
+  id: "golden-throne",
+  title: "Golden Throne",
+  aliases: [],
+  wikipediaTitle: "Throne",
+  wikipediaIsBroader: true,
+};
+
+test("a link to a broader page does not resolve", () => {
+  assert.equal(createLinkResolver([THRONE], [])({ title: "Throne" }), null);
+});
+
+test("a link to a broader page resolves if the article has the page's title", () => {
+  const gold = { ...THRONE, id: "gold", title: "Gold", wikipediaTitle: "Gold" };
+  assert.equal(createLinkResolver([gold], [])({ title: "Gold" }), "gold");
+});

@@ -27,3 +27,12 @@ export const REGIONS = [
   { name: "Anatolia", kind: "land", point: [33, 37.9] },
   { name: "Arabia", kind: "land", point: [39.3, 26.5] },
 ];
+
+/** The well-known places that are labelled for orientation, the most important first. */
+// prettier-ignore
+export const LANDMARK_IDS = [
+  "memphis", "thebes", "alexandria", "aswan", "abydos", "amarna", "giza", "abu-simbel", "tanis",
+  "sais", "bubastis", "pelusium", "herakleopolis", "oxyrhynchus", "asyut", "akhmim", "dendera",
+  "edfu", "buhen", "soleb", "kerma", "napata", "meroe", "siwa-oasis", "bahariya-oasis",
+  "dakhla-oasis", "kharga-oasis", "berenike", "gaza", "megiddo", "byblos", "ugarit",
+];

@@ -1,5 +1,6 @@
 import { geoDistance, geoMercator } from "d3-geo";
 import { createBaseMap } from "../../geography/baseMap.js";
+import { LANDMARK_IDS } from "../../geography/labels.js";
 import { isInBounds, MAP_BOUNDS } from "../../geography/land.js";
 import { drawLabel } from "../fonts.js";
 import { drawCircle, drawDocument, drawRect, drawStroke } from "../svg.js";
@@ -17,15 +18,6 @@ const EARTH_RADIUS_KM = 6371;
 const VIEW_HEIGHT_KM = { minimum: 190, maximum: 800 };
 const SCALE_BAR_LENGTHS_KM = [200, 100, 50, 25];
 const INSET_BOX = { x: 20, y: 370, width: 180, height: 250 };
-
-/** The well-known places that are labelled for orientation, the most important first. */
-// prettier-ignore
-const LANDMARK_IDS = [
-  "memphis", "thebes", "alexandria", "aswan", "abydos", "amarna", "giza", "abu-simbel", "tanis",
-  "sais", "bubastis", "pelusium", "herakleopolis", "oxyrhynchus", "asyut", "akhmim", "dendera",
-  "edfu", "buhen", "soleb", "kerma", "napata", "meroe", "siwa-oasis", "bahariya-oasis",
-  "dakhla-oasis", "kharga-oasis", "berenike", "gaza", "megiddo", "byblos", "ugarit",
-];
 
 const getPoint = ({ lon, lat }) => [lon, lat];
 const clampNumber = (value, minimum, maximum) => Math.min(maximum, Math.max(minimum, value));

@@ -2,6 +2,7 @@ import { copyFileSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import sqlite from "node-sqlite3-wasm";
+import { createDatabase } from "../frontend/src/data/createDatabase.js";
 
 /**
  * Opens a pack in Node, with the interface that `services.database.open()` resolves to, and `close`.
@@ -14,9 +15,16 @@ export function openNodeDatabase(filePath) {
   const connection = new sqlite.Database(copyPath, { readOnly: true });
   connection.exec("PRAGMA locking_mode = EXCLUSIVE");
 
+  const statements = [];
+
   return {
-    all: (sql, parameters) => connection.all(sql, parameters),
+    ...createDatabase((sql) => {
+      const statement = connection.prepare(sql);
+      statements.push(statement);
+      return (parameters) => statement.all(parameters);
+    }),
     close() {
+      statements.forEach((statement) => statement.finalize());
       connection.close();
       rmSync(directory, { recursive: true });
     },

@@ -30,10 +30,11 @@ function addMenuItems(flags) {
   DevSettings.addMenuItem("Clear failure flags", () => reloadWithFlags({ account: flags.account }));
 }
 
-/** The device's own services, with the flags from the developer menu. */
+/** The device's own services, with the flags of EXPO_PUBLIC_DEV_FLAGS and the developer menu. */
 export async function preparePlatform() {
   const menuFlags = JSON.parse((await AsyncStorage.getItem(FLAGS_KEY)) ?? "{}");
-  const flags = { account: process.env.EXPO_PUBLIC_DEV_ACCOUNT, ...menuFlags };
+  const envFlags = Object.fromEntries(new URLSearchParams(process.env.EXPO_PUBLIC_DEV_FLAGS ?? ""));
+  const flags = { ...envFlags, ...menuFlags };
   addMenuItems(flags);
   return { services: deviceServices, flags };
 }

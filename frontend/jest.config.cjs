@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   "kdbush",
   "react-redux",
   "standard-navigation",
+  "stemmer",
   "supercluster",
 ];
 

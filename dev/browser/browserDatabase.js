@@ -22,23 +22,25 @@ async function fetchPackBytes() {
   return new Uint8Array(await response.arrayBuffer());
 }
 
-export const browserDatabase = {
-  async open() {
-    const [{ capi, oo1, wasm }, bytes] = await Promise.all([loadSqlite(), fetchPackBytes()]);
-    const connection = new oo1.DB();
-    connection.checkRc(
-      capi.sqlite3_deserialize(
-        connection.pointer,
-        "main",
-        wasm.allocFromTypedArray(bytes),
-        bytes.length,
-        bytes.length,
-        capi.SQLITE_DESERIALIZE_READONLY,
-      ),
-    );
-    return {
-      all: (sql, parameters) =>
-        connection.selectObjects(sql, parameters.length > 0 ? parameters : undefined),
-    };
-  },
-};
+/** Reads the whole pack into memory, and records how long that took for the benchmark. */
+export async function loadBrowserDatabase() {
+  const start = performance.now();
+  const [{ capi, oo1, wasm }, bytes] = await Promise.all([loadSqlite(), fetchPackBytes()]);
+  const connection = new oo1.DB();
+  connection.checkRc(
+    capi.sqlite3_deserialize(
+      connection.pointer,
+      "main",
+      wasm.allocFromTypedArray(bytes),
+      bytes.length,
+      bytes.length,
+      capi.SQLITE_DESERIALIZE_READONLY,
+    ),
+  );
+  performance.measure("load pack", { start });
+
+  return {
+    all: (sql, parameters) =>
+      connection.selectObjects(sql, parameters.length > 0 ? parameters : undefined),
+  };
+}

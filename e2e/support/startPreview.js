@@ -22,8 +22,9 @@ function findChromium() {
   return executablePath;
 }
 
-async function startServer() {
+async function startServer(packPath) {
   const server = express()
+    .get(/\.db$/, (_request, response, next) => (packPath ? response.sendFile(packPath) : next()))
     .use(express.static(PREVIEW_DIRECTORY, { dotfiles: "allow" }))
     .use((_request, response) => response.sendFile("index.html", { root: PREVIEW_DIRECTORY }))
     .listen(0, "127.0.0.1");
@@ -31,13 +32,13 @@ async function startServer() {
   return server;
 }
 
-/** Serves the exported preview on the loopback interface and starts Chromium. */
-export async function startPreview() {
+/** Serves the exported preview on the loopback interface and starts Chromium. `packPath` replaces its database. */
+export async function startPreview({ packPath } = {}) {
   const browser = await chromium.launch({
     executablePath: findChromium(),
     args: BROWSER_ARGUMENTS,
   });
-  const server = await startServer();
+  const server = await startServer(packPath);
   const origin = `http://127.0.0.1:${server.address().port}`;
 
   return {
@@ -48,6 +49,7 @@ export async function startPreview() {
       account = "free",
       settings,
       stored,
+      initScript,
       ...contextOptions
     } = {}) {
       const context = await browser.newContext({
@@ -56,6 +58,7 @@ export async function startPreview() {
         ...contextOptions,
       });
       const page = await context.newPage();
+      if (initScript) await page.addInitScript(initScript);
       const problems = [];
       page.on("pageerror", (error) => problems.push(error.message));
       page.on("console", (message) => {

@@ -9,7 +9,7 @@ import { DatabaseContext } from "./data/DatabaseContext.js";
 import { useSetting } from "./features/settings/useSetting.js";
 import RecoveryScreen from "./features/shell/RecoveryScreen.jsx";
 import { routeContext } from "./routeContext.js";
-import { ServicesContext } from "./services/ServicesContext.js";
+import { ServicesContext, useServices } from "./services/ServicesContext.js";
 import { startStore } from "./startStore.js";
 import { loadFonts } from "./theme/loadFonts.js";
 import ThemeProvider from "./theme/ThemeProvider.jsx";
@@ -24,6 +24,11 @@ async function startApp(services) {
 
 function ThemedRouter() {
   const [theme] = useSetting("theme");
+  const { applyNativeTheme } = useServices();
+
+  useEffect(() => {
+    applyNativeTheme(theme);
+  }, [applyNativeTheme, theme]);
 
   return (
     <ThemeProvider preference={theme}>

@@ -5,7 +5,6 @@ import { chatSlice } from "./features/chat/chatSlice.js";
 import { loadThreads } from "./features/chat/threadStorage.js";
 import { userSlice } from "./features/chat/userSlice.js";
 import { readingBinding, readingSlice } from "./features/reading/readingSlice.js";
-import { remindersSlice } from "./features/reminders/remindersSlice.js";
 import { savedBinding, savedSlice } from "./features/saved/savedSlice.js";
 import { searchHistoryBinding, searchHistorySlice } from "./features/search/searchHistorySlice.js";
 import { settingsBinding, settingsSlice } from "./features/settings/settingsSlice.js";
@@ -16,7 +15,6 @@ const SLICES = [
   chatSlice,
   entitlementSlice,
   readingSlice,
-  remindersSlice,
   savedSlice,
   searchHistorySlice,
   settingsSlice,

@@ -33,6 +33,7 @@ export async function createDevice({ account = "free", flags = {}, settings } = 
     network: createFakeNetwork(),
     notifications: createFakeNotifications(flags),
     TimePicker: DeviceTimePicker,
+    applyNativeTheme: jest.fn(),
   };
   await switchAccount(platformServices, account);
   platformServices.storage.writeData("seshat.settings", { isOnboarded: true, ...settings });

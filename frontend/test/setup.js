@@ -23,6 +23,7 @@ jest.mock("../src/routeContext.js", () => {
   return { routeContext: getMockContext(require("node:path").join(__dirname, "../app")) };
 });
 
+jest.mock("@react-native-community/datetimepicker", () => jest.fn(() => null));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),

@@ -36,7 +36,7 @@ function writeHashedDatabase(packDirectory, library, artwork) {
     writeDatabase(temporaryPath, library, artwork);
     const bytes = fs.readFileSync(temporaryPath);
     const fileName = `pack-${createHash("sha256").update(bytes).digest("hex").slice(0, 16)}.db`;
-    fs.renameSync(temporaryPath, path.join(packDirectory, fileName));
+    writeFileAtomically(path.join(packDirectory, fileName), bytes);
     return { fileName, byteCount: bytes.length };
   } finally {
     fs.rmSync(temporaryPath, { force: true });

@@ -43,10 +43,9 @@ CREATE TABLE articles (
 CREATE INDEX articles_by_title ON articles (sortTitle);
 CREATE INDEX featured_articles ON articles (prominence) WHERE featured;
 
--- What only a readable article shows. "names" and "text" are the content of text_index.
+-- What only a readable article shows. "text" is the body without markup.
 CREATE TABLE article_bodies (
   number INTEGER PRIMARY KEY,
-  names TEXT NOT NULL,
   text TEXT NOT NULL,
   facts TEXT NOT NULL,
   bodyMarkdown TEXT NOT NULL
@@ -104,13 +103,42 @@ CREATE TABLE images (
   PRIMARY KEY (articleId, position)
 ) WITHOUT ROWID;
 
+-- Map units are Web Mercator pixels from the north-west corner of the map. "worldSize" is the
+-- length of the equator in those units.
+CREATE TABLE map_extent (
+  width REAL NOT NULL,
+  height REAL NOT NULL,
+  worldSize REAL NOT NULL,
+  equatorY REAL NOT NULL
+);
+
+-- SVG path data in map units, one row a layer.
+CREATE TABLE map_paths (
+  layer TEXT NOT NULL UNIQUE,
+  pathData TEXT NOT NULL
+);
+
+-- "kind" is "land", "sea" or "cataract".
+CREATE TABLE map_labels (
+  name TEXT NOT NULL,
+  kind TEXT NOT NULL,
+  x REAL NOT NULL,
+  y REAL NOT NULL
+);
+
+-- A cluster of pins takes the name of its place with the lowest "rank".
 CREATE TABLE places (
-  id TEXT PRIMARY KEY,
+  rank INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
   name TEXT NOT NULL,
   lat REAL NOT NULL,
   lon REAL NOT NULL,
-  articleCount INTEGER NOT NULL
-) WITHOUT ROWID;
+  x REAL NOT NULL,
+  y REAL NOT NULL,
+  articleCount INTEGER NOT NULL,
+  coverFileName TEXT NOT NULL,
+  coverColor TEXT NOT NULL
+);
 
 CREATE TABLE article_places (
   articleId TEXT,
@@ -120,6 +148,7 @@ CREATE TABLE article_places (
 ) WITHOUT ROWID;
 CREATE INDEX article_places_by_place ON article_places (placeId);
 
+-- The events of prominent articles come first, and have first choice of lane on the timeline.
 CREATE TABLE events (
   id TEXT NOT NULL,
   articleId TEXT NOT NULL,

@@ -12,15 +12,14 @@ CREATE INDEX names_by_exact_key ON names (exactKey);
 CREATE INDEX names_by_subject_key ON names (subjectKey);
 
 CREATE VIRTUAL TABLE name_index USING fts5 (
-  terms, content = '', columnsize = 0, detail = none, tokenize = 'unicode61 remove_diacritics 2'
+  terms, content = '', columnsize = 0, detail = none, tokenize = ascii
 );
 
-CREATE VIRTUAL TABLE text_index USING fts5 (
-  names, text,
-  content = 'article_bodies', content_rowid = 'number',
-  tokenize = 'porter unicode61 remove_diacritics 2'
-);
-INSERT INTO text_index (text_index, rank) VALUES ('rank', 'bm25(6, 1)');
+-- Holds the stems of frontend/src/data/search/stems.js. Its rowid is the article's number.
+CREATE VIRTUAL TABLE text_index USING fts5 (names, summary, text, content = '', tokenize = ascii);
+
+-- The words behind each stem as the articles write them, separated by spaces, for snippets.
+CREATE TABLE written_forms (stem TEXT PRIMARY KEY, forms TEXT NOT NULL) WITHOUT ROWID;
 
 -- Every word of the library, unstemmed. nameProminence is 0 for a word that is in no name.
 CREATE TABLE words (

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import sqlite from "node-sqlite3-wasm";
-import { encodeApostrophes } from "../../../frontend/src/data/search/splitWords.js";
 import { computeConnections } from "./computeConnections.js";
+import { createMapTables } from "./createMapTables.js";
 import { countOccurrences, deriveArticleFields } from "./deriveArticleFields.js";
 import { insertRows } from "./insertRows.js";
 import { writeSearchIndex } from "./writeSearchIndex.js";
@@ -9,7 +9,6 @@ import { writeSearchIndex } from "./writeSearchIndex.js";
 /** Returns the rows of each table of schema.sql, by table name. */
 function createTables(library, articles, { images, categoryFileNames }) {
   const categoryCounts = countOccurrences(articles.flatMap(({ categoryIds }) => categoryIds));
-  const placeCounts = countOccurrences(articles.flatMap(({ placeIds }) => placeIds));
   return {
     pack: [
       {
@@ -25,14 +24,10 @@ function createTables(library, articles, { images, categoryFileNames }) {
     })),
     periods: library.periods,
     sources: library.sources,
-    places: library.places
-      .filter(({ id }) => placeCounts.has(id))
-      .map((place) => ({ ...place, articleCount: placeCounts.get(place.id) })),
+    ...createMapTables(library.places, articles),
     articles,
     article_bodies: articles.map((article) => ({
       ...article,
-      names: encodeApostrophes([article.title, ...article.aliases].join("\n")),
-      text: encodeApostrophes(article.text),
       facts: JSON.stringify(Object.entries(article.facts)),
     })),
     article_credits: articles.map((article) => ({
@@ -46,9 +41,11 @@ function createTables(library, articles, { images, categoryFileNames }) {
     article_places: articles.flatMap(({ id, placeIds }) =>
       placeIds.map((placeId, position) => ({ articleId: id, position, placeId })),
     ),
-    events: articles.flatMap(({ id, events }) =>
-      events.map((event, index) => ({ ...event, id: `${id}:${index}`, articleId: id })),
-    ),
+    events: articles
+      .toSorted((a, b) => b.prominence - a.prominence)
+      .flatMap(({ id, events }) =>
+        events.map((event, index) => ({ ...event, id: `${id}:${index}`, articleId: id })),
+      ),
     connections: computeConnections(articles),
     images,
   };

@@ -1,7 +1,8 @@
 import { readFileSync } from "node:fs";
 import { createNameKeys, createNameTerms } from "../../../frontend/src/data/search/nameKeys.js";
 import { createIndexSpellingKeys } from "../../../frontend/src/data/search/spellingKeys.js";
-import { splitWords } from "../../../frontend/src/data/search/splitWords.js";
+import { splitWords, splitWrittenWords } from "../../../frontend/src/data/search/splitWords.js";
+import { listStems } from "../../../frontend/src/data/search/stems.js";
 import { countOccurrences } from "./deriveArticleFields.js";
 import { insertRows } from "./insertRows.js";
 
@@ -19,8 +20,8 @@ function createNameRows(articles) {
 
 function createWordRows(articles, names) {
   const articleCounts = countOccurrences(
-    articles.flatMap(({ title, aliases, text }) => [
-      ...new Set(splitWords([title, ...aliases, text].join("\n"))),
+    articles.flatMap(({ title, aliases, summary, text }) => [
+      ...new Set(splitWords([title, ...aliases, summary, text].join("\n"))),
     ]),
   );
   const nameProminences = new Map();
@@ -37,7 +38,26 @@ function createWordRows(articles, names) {
   }));
 }
 
-/** Builds the search tables. The article_bodies table must be filled first. */
+function createWrittenFormRows(articles) {
+  const formsByStem = new Map();
+  for (const form of new Set(articles.flatMap(({ text }) => splitWrittenWords(text)))) {
+    for (const stem of listStems(form))
+      formsByStem.set(stem, [...(formsByStem.get(stem) ?? []), form]);
+  }
+  return [...formsByStem].map(([stem, forms]) => ({ stem, forms: forms.join(" ") }));
+}
+
+function writeTextIndex(database, articles) {
+  for (const { number, title, aliases, summary, text } of articles) {
+    const columns = [[title, ...aliases].join("\n"), summary, text];
+    database.run("INSERT INTO text_index (rowid, names, summary, text) VALUES (?, ?, ?, ?)", [
+      number,
+      ...columns.map((column) => listStems(column).join(" ")),
+    ]);
+  }
+  insertRows(database, "written_forms", createWrittenFormRows(articles));
+}
+
 export function writeSearchIndex(database, articles) {
   database.exec(readFileSync(new URL("./searchSchema.sql", import.meta.url), "utf8"));
 
@@ -48,6 +68,8 @@ export function writeSearchIndex(database, articles) {
     database.run("INSERT INTO name_index (rowid, terms) VALUES (?, ?)", [number, terms]);
   }
 
+  writeTextIndex(database, articles);
+
   const words = createWordRows(articles, names);
   insertRows(database, "words", words);
   insertRows(
@@ -57,7 +79,6 @@ export function writeSearchIndex(database, articles) {
   );
 
   database.exec(`
-    INSERT INTO text_index (text_index) VALUES ('rebuild');
     INSERT INTO text_index (text_index) VALUES ('optimize');
     INSERT INTO name_index (name_index) VALUES ('optimize');`);
 }

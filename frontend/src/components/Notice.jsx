@@ -3,10 +3,12 @@ import { radii, spacing } from "../theme/layout.js";
 import { createThemedStyles } from "../theme/ThemeProvider.jsx";
 import AppText from "./AppText.jsx";
 import Icon from "./Icon.jsx";
+import { useAnnouncement } from "./useAnnouncement.js";
 
 /** A short message on a gold tint. Screen readers announce it when `isAlert` is set. */
 export default function Notice({ icon = "alert-circle-outline", message, isAlert = false, style }) {
   const styles = useStyles();
+  useAnnouncement(isAlert ? message : null);
 
   return (
     <View role={isAlert ? "alert" : undefined} accessible style={[styles.notice, style]}>

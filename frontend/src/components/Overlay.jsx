@@ -1,3 +1,5 @@
+import { useIsFocused } from "expo-router";
+import { useEffect } from "react";
 import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { createThemedStyles } from "../theme/ThemeProvider.jsx";
@@ -6,6 +8,12 @@ import { createThemedStyles } from "../theme/ThemeProvider.jsx";
 export default function Overlay({ label, onClose, style, children }) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
+
+  // A modal would stay above a screen that a reminder or a link opens.
+  useEffect(() => {
+    if (!isFocused) onClose();
+  }, [isFocused, onClose]);
 
   return (
     <Modal

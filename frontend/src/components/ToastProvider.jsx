@@ -1,9 +1,10 @@
 import { createContext, useContext, useEffect, useState } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { radii, shadows, sizes, spacing } from "../theme/layout.js";
 import ThemeProvider, { createThemedStyles } from "../theme/ThemeProvider.jsx";
 import AppText from "./AppText.jsx";
 import Button from "./Button.jsx";
+import { useAnnouncement } from "./useAnnouncement.js";
 import { useFloatingBarOffset } from "./useBottomInset.js";
 
 const TOAST_DURATION_MS = 5000;
@@ -38,10 +39,10 @@ function Toast({ message, actionLabel, onAction, onDismiss }) {
 
 export default function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -1,5 +1,3 @@
-// Every query takes a database, `{ all(sql, parameters) }`, which answers synchronously.
-
 /** The columns that a row or card of an article needs. */
 export const ARTICLE_COLUMNS = `articles.id, articles.title, categoryName, periodName,
   eraStartYear, eraEndYear, wordCount, coverFileName, coverColor`;

@@ -2,6 +2,7 @@ import { Asset } from "expo-asset";
 import { Directory, File, Paths } from "expo-file-system";
 import { openDatabaseAsync } from "expo-sqlite";
 import { packFile } from "../../assets/content/index.js";
+import { createDatabase } from "../data/createDatabase.js";
 
 // Finalizing the statements that FTS5 owns crashes on close (expo/expo#38168).
 const OPEN_OPTIONS = { finalizeUnusedStatementsBeforeClosing: false };
@@ -39,6 +40,9 @@ export const deviceDatabase = {
       connection = await openVerifiedCopy(directory);
     }
     if (!connection) throw new Error(`The copy of ${packFile.name} is damaged`);
-    return { all: (sql, parameters) => connection.getAllSync(sql, parameters) };
+    return createDatabase((sql) => {
+      const statement = connection.prepareSync(sql);
+      return (parameters) => statement.executeSync(parameters).getAllSync();
+    });
   },
 };

@@ -11,22 +11,41 @@ function createChannel() {
   });
 }
 
+/** On Android the reader can block the app, which only `status` reflects, or just the channel. */
+async function isAllowed({ status }) {
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return status === "granted" && channel?.importance !== Notifications.AndroidImportance.NONE;
+}
+
+const getIdentifier = ({ date, articleId }) => `${date.getTime()}-${articleId}`;
+
 export const deviceNotifications = {
   async checkPermission() {
-    return (await Notifications.getPermissionsAsync()).granted;
+    return isAllowed(await Notifications.getPermissionsAsync());
   },
 
   async requestPermission() {
     await createChannel();
-    return (await Notifications.requestPermissionsAsync()).granted;
+    return isAllowed(await Notifications.requestPermissionsAsync());
   },
 
-  /** Cancels every pending notification, then schedules each `{ date, title, body, articleId }`. */
+  /**
+   * Makes `notifications`, each `{ date, title, body, articleId }`, the pending ones. Those already
+   * pending are left alone, so suspending the app part of the way through loses none of them.
+   */
   async replaceSchedule(notifications) {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    if (notifications.length > 0) await createChannel();
-    for (const { date, title, body, articleId } of notifications) {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    const pendingIds = requests.map(({ identifier }) => identifier);
+    const expectedIds = notifications.map(getIdentifier);
+    for (const identifier of pendingIds.filter((id) => !expectedIds.includes(id))) {
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+
+    const additions = notifications.filter((item) => !pendingIds.includes(getIdentifier(item)));
+    if (additions.length > 0) await createChannel();
+    for (const { date, title, body, articleId } of additions) {
       await Notifications.scheduleNotificationAsync({
+        identifier: getIdentifier({ date, articleId }),
         content: { title, body, data: { articleId } },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,

@@ -2,16 +2,20 @@ import * as Notifications from "expo-notifications";
 import { deviceNotifications } from "./deviceNotifications.js";
 
 jest.mock("expo-notifications", () => ({
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: "date" },
   setNotificationChannelAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ status: "granted" })),
+  getNotificationChannelAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(async () => []),
+  cancelScheduledNotificationAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
+
+const REMINDER = { date: new Date(2027, 0, 12, 19), title: "Title", body: "Body", articleId: "ra" };
 
 const getCallOrder = (mock) => mock.mock.invocationCallOrder[0];
 
@@ -23,18 +27,33 @@ test("the channel exists before the permission prompt", async () => {
   );
 });
 
-test("a new schedule cancels the old one and uses date triggers", async () => {
-  const date = new Date(2027, 0, 12, 19);
+test("a blocked Android channel counts as a denied permission", async () => {
+  Notifications.getNotificationChannelAsync.mockResolvedValueOnce({ importance: 2 });
 
-  await deviceNotifications.replaceSchedule([
-    { date, title: "Title", body: "Body", articleId: "ra" },
+  expect(await deviceNotifications.requestPermission()).toBe(false);
+});
+
+test("a reminder is scheduled with a date trigger", async () => {
+  await deviceNotifications.replaceSchedule([REMINDER]);
+
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+    content: { title: "Title", body: "Body", data: { articleId: "ra" } },
+    trigger: { type: "date", channelId: "reminders", date: REMINDER.date },
+  });
+});
+
+test("a new schedule changes only what differs from the pending one", async () => {
+  await deviceNotifications.replaceSchedule([REMINDER]);
+  const [pendingRequest] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([
+    pendingRequest,
+    { identifier: "today" },
   ]);
 
-  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
-  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
-    content: { title: "Title", body: "Body", data: { articleId: "ra" } },
-    trigger: { type: "date", channelId: "reminders", date },
-  });
+  await deviceNotifications.replaceSchedule([REMINDER]);
+
+  expect(Notifications.cancelScheduledNotificationAsync.mock.calls).toEqual([["today"]]);
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
 });
 
 test("the tap that launched the app reaches a later subscriber", () => {

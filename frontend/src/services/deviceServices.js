@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Appearance } from "react-native";
 import { deviceDatabase } from "./deviceDatabase.js";
 import { deviceNetwork } from "./deviceNetwork.js";
 import { deviceNotifications } from "./deviceNotifications.js";
@@ -13,4 +14,7 @@ export const deviceServices = {
   network: deviceNetwork,
   notifications: deviceNotifications,
   TimePicker: DeviceTimePicker,
+  /** Makes the platform's own dialogs and sheets follow the theme setting. */
+  applyNativeTheme: (theme) =>
+    Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
 };

@@ -7,6 +7,7 @@ import { createStoredRecord } from "./storedRecord.js";
  * A binding is `{ key, schema, select, hydrate, isSecure }`. `select(state)` gives the data to store.
  * `hydrate(data)` gives an action that merges stored data into the state: it must not replace it,
  * because a key that could not be read at launch is read again before it is first written.
+ * Only while the optional `isAuthoritative(state)` holds is an unreadable key written over.
  */
 export function createPersistence({ store, reducer, services }) {
   const initialState = store.getState();
@@ -41,7 +42,10 @@ export function createPersistence({ store, reducer, services }) {
   function sync(key) {
     return enqueue(key, async (entry) => {
       try {
-        await loadEntry(entry);
+        await loadEntry(entry).catch((error) => {
+          if (!entry.isAuthoritative?.(store.getState())) throw error;
+          entry.isLoaded = true;
+        });
         await writeEntry(entry, store.getState());
         store.dispatch(storageSucceeded(key));
       } catch {

@@ -13,8 +13,9 @@ export const storageStatusSlice = createSlice({
   },
   selectors: {
     selectHasStorageFailed: (state) => state.failedKeys.length > 0,
+    selectHasKeyFailed: (state, key) => state.failedKeys.includes(key),
   },
 });
 
 export const { storageFailed, storageSucceeded } = storageStatusSlice.actions;
-export const { selectHasStorageFailed } = storageStatusSlice.selectors;
+export const { selectHasStorageFailed, selectHasKeyFailed } = storageStatusSlice.selectors;

@@ -11,3 +11,26 @@ export const FUNCTION_WORDS = createWordSet(`${[...PRONOUNS].join(" ")}
   know like many me mean more most much my no not of on or please really say should so some such
   summarise tell than that the then there these those to us use used very was we were what when where
   whether which while who whom whose why will with would you`);
+
+// Forms that the stemmer does not join, and the words in which an encyclopedia treats an everyday verb.
+const WORD_FORMS = [
+  "build built",
+  "bury buried burial",
+  "die died death",
+  "eat ate food",
+  "fight fought battle",
+  "find found discovered",
+  "kill killed murdered",
+  "make made",
+  "sing sang",
+  "wear wore",
+  "write wrote written",
+  "child children kids",
+  "man men",
+  "woman women",
+  "wife wives married",
+].map((forms) => forms.split(" "));
+
+export function listWordForms(word) {
+  return WORD_FORMS.find((forms) => forms.includes(word)) ?? [word];
+}

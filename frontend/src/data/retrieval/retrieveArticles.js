@@ -1,10 +1,10 @@
 import { getArticle } from "../articles.js";
-import { createAnyWordExpression } from "../search/findTextMatches.js";
 import { listNumeralSpellings } from "../search/numerals.js";
-import { decodeApostrophes, splitWords } from "../search/splitWords.js";
+import { splitWords } from "../search/splitWords.js";
+import { createAnyPhraseExpression } from "../search/stems.js";
 import { getArticleCount, listCorrections } from "../search/vocabulary.js";
 import { findNamedArticles } from "./findNamedArticles.js";
-import { FUNCTION_WORDS, PRONOUNS } from "./questionWords.js";
+import { FUNCTION_WORDS, listWordForms, PRONOUNS } from "./questionWords.js";
 import { selectSections } from "./selectSections.js";
 
 const ARTICLE_COUNT = 5;
@@ -33,10 +33,11 @@ function selectContentWords(database, words) {
 }
 
 /** A pronoun comes before any name, or there is too little to stand alone ("And then?"). */
-function isFollowUp(words, contentWords, namedArticles) {
+function isFollowUp(database, words, contentWords, namedArticles) {
   const firstNameIndex = namedArticles[0]?.start ?? words.length;
   if (words.slice(0, firstNameIndex).some((word) => PRONOUNS.has(word))) return true;
-  return namedArticles.length === 0 && contentWords.length <= 1;
+  const isShort = words.length > 0 && contentWords.length <= 1 && namedArticles.length === 0;
+  return isShort && contentWords.every((word) => getArticleCount(database, word) > 0);
 }
 
 /** Article numbers by relevance. BM25 is negative, and the factor favours the main articles. */
@@ -46,8 +47,11 @@ function rankArticles(database, words) {
     .all(
       `SELECT number FROM text_index CROSS JOIN articles ON number = text_index.rowid
        WHERE text_index MATCH ?
-       ORDER BY bm25(text_index, 3, 1) * (1 + 0.4 * prominence / (prominence + 60.0)) LIMIT ?`,
-      [createAnyWordExpression(words.flatMap(listNumeralSpellings)), ARTICLE_COUNT],
+       ORDER BY bm25(text_index, 3, 4, 1) * (1 + 0.4 * prominence / (prominence + 60.0)) LIMIT ?`,
+      [
+        createAnyPhraseExpression(words.flatMap(listNumeralSpellings).flatMap(listWordForms)),
+        ARTICLE_COUNT,
+      ],
     )
     .map(({ number }) => number);
 }
@@ -71,7 +75,8 @@ export function retrieveArticles(database, question, { previousSubjectId, pinned
   const namedArticles = findNamedArticles(database, words);
 
   const subjectId =
-    pinnedArticleId ?? (isFollowUp(words, contentWords, namedArticles) ? previousSubjectId : null);
+    pinnedArticleId ??
+    (isFollowUp(database, words, contentWords, namedArticles) ? previousSubjectId : null);
   const subject = subjectId ? getArticle(database, subjectId) : null;
   const subjectWords = selectContentWords(database, splitWords(subject?.title ?? ""));
   const rankedNumbers = rankArticles(database, [...subjectWords, ...contentWords]);
@@ -84,6 +89,6 @@ export function retrieveArticles(database, question, { previousSubjectId, pinned
   ]);
   return listArticleTexts(database, [...articleNumbers].slice(0, ARTICLE_COUNT)).map((article) => ({
     ...article,
-    text: selectSections(decodeApostrophes(article.text), contentWords, MAX_TEXT_LENGTH),
+    text: selectSections(article.text, contentWords, MAX_TEXT_LENGTH),
   }));
 }

@@ -1,23 +1,17 @@
 import { ARTICLE_COLUMNS } from "../articles.js";
+import { createSnippet } from "./createSnippet.js";
 import { listNumeralSpellings } from "./numerals.js";
-import { decodeApostrophes, omitStopWords } from "./splitWords.js";
+import { omitStopWords } from "./splitWords.js";
+import { createAnyPhraseExpression, listWrittenForms } from "./stems.js";
 import { getArticleCount, listCompletions } from "./vocabulary.js";
 
-// A locked article may show at most 25 words of its body.
-const SNIPPET_WORD_COUNT = 20;
-const MATCH_MARK = "\u0001";
-
+// The weights are those of the columns names, summary and text.
 const TEXT_MATCHES_SQL = `
-  SELECT ${ARTICLE_COLUMNS}, summary,
-    snippet(text_index, 1, char(1), char(1), '…', ${SNIPPET_WORD_COUNT}) AS snippet
-  FROM text_index CROSS JOIN articles ON articles.number = text_index.rowid
-  WHERE text_index MATCH ? AND articles.id NOT IN (SELECT value FROM json_each(?))
-  ORDER BY rank LIMIT ?`;
-
-/** An FTS5 expression that matches any of `words`, which must come from splitWords. */
-export function createAnyWordExpression(words) {
-  return `(${words.map((word) => `"${word}"`).join(" OR ")})`;
-}
+  SELECT ${ARTICLE_COLUMNS}, summary, text
+  FROM (SELECT rowid AS number, bm25(text_index, 6, 3, 1) AS score FROM text_index
+        WHERE text_index MATCH ? ORDER BY score LIMIT ?)
+  CROSS JOIN articles USING (number) CROSS JOIN article_bodies USING (number)
+  ORDER BY score`;
 
 /** The index is stemmed, so an incomplete last word is expanded from the unstemmed vocabulary. */
 function listSpellings(database, word, isLastWord) {
@@ -25,19 +19,17 @@ function listSpellings(database, word, isLastWord) {
   return isIncomplete ? [word, ...listCompletions(database, word)] : listNumeralSpellings(word);
 }
 
-function parseSnippet(snippet) {
-  return decodeApostrophes(snippet)
-    .split(MATCH_MARK)
-    .map((text, index) => ({ text, isMatch: index % 2 === 1 }))
-    .filter(({ text }) => text);
-}
-
-/** The articles that hold every word, best first, each with a snippet of `{ text, isMatch }`. */
+/** Up to `limit` articles that hold every word, best first, each with a `snippet` of its body. */
 export function findTextMatches(database, words, { excludedIds, limit }) {
-  const expression = omitStopWords(words)
-    .map((word) => createAnyWordExpression(listSpellings(database, word, word === words.at(-1))))
-    .join(" AND ");
+  const terms = omitStopWords(words).map((word) =>
+    listSpellings(database, word, word === words.at(-1)),
+  );
+  const expression = terms.map(createAnyPhraseExpression).join(" AND ");
+  const formsByTerm = terms.map((spellings) => listWrittenForms(database, spellings));
+
   return database
-    .all(TEXT_MATCHES_SQL, [expression, JSON.stringify(excludedIds), limit])
-    .map((row) => ({ ...row, snippet: parseSnippet(row.snippet) }));
+    .all(TEXT_MATCHES_SQL, [expression, limit + excludedIds.length])
+    .filter(({ id }) => !excludedIds.includes(id))
+    .slice(0, limit)
+    .map(({ text, ...article }) => ({ ...article, snippet: createSnippet(text, formsByTerm) }));
 }

@@ -1,11 +1,11 @@
 const APOSTROPHES = "'’‘ʼʻʿʾ`´";
 const POSSESSIVE_PATTERN = new RegExp(`[${APOSTROPHES}]s\\b`, "g");
 const APOSTROPHE_PATTERN = new RegExp(`[${APOSTROPHES}]`, "g");
-const INNER_APOSTROPHE_PATTERN = new RegExp(`(\\p{L})[${APOSTROPHES}](?!s\\b)(?=\\p{L})`, "gu");
+const WRITTEN_WORD_PATTERN = new RegExp(
+  `(?:[\\p{L}\\p{N}\\p{M}]|\\b[${APOSTROPHES}](?!s\\b)\\b)+`,
+  "gu",
+);
 const TOMB_NUMBER_PATTERN = /\b(kv|qv|tt|wv|db)[\s.-]+(?=\d)/g;
-
-// A combining mark that FTS5 keeps inside a token and then removes as a diacritic.
-const ENCODED_APOSTROPHE = "\u031b";
 
 const STOP_WORDS = new Set(["a", "an", "and", "at", "for", "in", "of", "on", "the", "to"]);
 
@@ -29,6 +29,11 @@ export function splitWords(text) {
   return foldedText.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** The words of `text` as they are written, with their case, diacritics and inner apostrophes. */
+export function splitWrittenWords(text) {
+  return text.match(WRITTEN_WORD_PATTERN) ?? [];
+}
+
 /** Returns `words` without those in `ignoredWords`, unless that would leave none. */
 export function omitWords(words, ignoredWords) {
   const remainingWords = words.filter((word) => !ignoredWords.has(word));
@@ -37,13 +42,4 @@ export function omitWords(words, ignoredWords) {
 
 export function omitStopWords(words) {
   return omitWords(words, STOP_WORDS);
-}
-
-/** Makes FTS5 index "Ma'at" as the one word that splitWords gives, and keeps the text readable. */
-export function encodeApostrophes(text) {
-  return text.normalize("NFC").replace(INNER_APOSTROPHE_PATTERN, `$1${ENCODED_APOSTROPHE}`);
-}
-
-export function decodeApostrophes(text) {
-  return text.replaceAll(ENCODED_APOSTROPHE, "'");
 }

@@ -48,6 +48,14 @@ describe("a free choice", () => {
     expect(isArticleReadable(store.getState(), "khufu")).toBe(false);
   });
 
+  test("is possible when the secure copy cannot be decrypted", async () => {
+    const device = await createDevice();
+    device.secureStorage.shouldFail = (operation) => operation === "read";
+    const store = await launchStore(device);
+
+    expect(await store.dispatch(spendFreeChoice("khufu"))).toBe(true);
+  });
+
   test("is not spent by an owner", async () => {
     const store = await launchStore(await createDevice({ account: "owner" }));
 

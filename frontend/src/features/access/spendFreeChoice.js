@@ -14,8 +14,9 @@ import {
 export const spendFreeChoice =
   (articleId) =>
   async (_dispatch, _getState, { database, persistence }) => {
-    // The copy may hold Unlocks that the first record lacks.
-    await persistence.load(accessCopyBinding);
+    // The copy may hold Unlocks that the first record lacks. Android can refuse to decrypt it for
+    // good, which must not block the reader's choices.
+    await persistence.load(accessCopyBinding).catch(() => {});
     return persistence.commit(accessBinding, (state) => {
       const { total } = selectAllowance(state);
       const hasChoice = countRemainingChoices(database, selectUnlocks(state), total) > 0;

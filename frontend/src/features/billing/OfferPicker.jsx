@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/AppText.jsx";
 import Button from "../../components/Button.jsx";
+import { useAnnouncement } from "../../components/useAnnouncement.js";
 import { spacing } from "../../theme/layout.js";
 import OfferCard from "./OfferCard.jsx";
 import { useOffers } from "./useOffers.js";
@@ -22,6 +23,8 @@ export default function OfferPicker({ periods, isPurchasing, onPurchase }) {
   const pricedOffers = periods.map(findOffer).filter(Boolean);
   const offer = pricedOffers.find(({ period }) => period === chosenPeriod) ?? pricedOffers[0];
   const terms = offer && { price: offer.price, unit: t(`billing.offers.${offer.period}.unit`) };
+  const isUnavailable = offers !== null && !offer;
+  useAnnouncement(isUnavailable ? t("billing.unavailableTitle") : null);
 
   return (
     <>
@@ -38,7 +41,7 @@ export default function OfferPicker({ periods, isPurchasing, onPurchase }) {
         ))}
       </View>
       {offers === null && <Button label={t("billing.loading")} isBusy />}
-      {offers !== null && !offer && (
+      {isUnavailable && (
         <>
           <View role="alert" accessible>
             <AppText variant="strong" color="heading" isCentered>

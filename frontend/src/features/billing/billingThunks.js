@@ -50,9 +50,12 @@ export const purchaseProduct =
 export const restorePurchases =
   () =>
   async (dispatch, _getState, { services: { billing }, persistence }) => {
-    const purchases = await callBilling(() => billing.restore()).catch(() => null);
-    const restored = purchases && convertPurchases(purchases);
-    if (restored) dispatch(entitlementGranted(restored));
+    // Signing in to the store can outlast the timeout, so a late answer is still granted.
+    const restored = await callBilling(async () => {
+      const entitlement = convertPurchases(await billing.restore());
+      dispatch(entitlementGranted(entitlement));
+      return entitlement;
+    }).catch(() => null);
     // Also reads the secure copy of the Unlocks, if that failed at launch.
     await persistence.syncAll();
 

@@ -129,3 +129,26 @@ test("the production Billing grants nothing", async () => {
   expect(await store.dispatch(restorePurchases())).toBe("unreachable");
   expect(selectPlan(store.getState())).toBe("free");
 });
+
+test("a restore that answers after the timeout is still granted", async () => {
+  const { device, store, getPlan } = await launchAccount("free");
+  device.billing.restore = () =>
+    new Promise((resolve) => setTimeout(resolve, 2 * BILLING_TIMEOUT_MS, [{ type: "ownership" }]));
+
+  store.dispatch(restorePurchases());
+  await jest.advanceTimersByTimeAsync(2 * BILLING_TIMEOUT_MS);
+
+  expect(getPlan()).toBe("owner");
+});
+
+test("a verified answer replaces a cached entitlement that cannot be decrypted", async () => {
+  const device = await createDevice();
+  device.secureStorage.shouldFail = (operation) => operation === "read";
+  const store = await launchStore(device);
+  await store.dispatch(purchaseProduct("library"));
+
+  await store.dispatch(refreshEntitlement());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(device.secureStorage.readData("seshat.entitlement").ownership).toBe(true);
+});

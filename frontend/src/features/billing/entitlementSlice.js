@@ -76,4 +76,5 @@ export const entitlementBinding = {
   schema: entitlementSchema,
   select: selectEntitlement,
   hydrate: entitlementLoaded,
+  isAuthoritative: (state) => selectEntitlement(state).lastVerifiedAt !== null,
 };

@@ -6,6 +6,7 @@ import Chip from "../../components/Chip.jsx";
 import ChipRow from "../../components/ChipRow.jsx";
 import { openArticle } from "../../components/navigation.js";
 import Thumbnail from "../../components/Thumbnail.jsx";
+import { useAnnouncement } from "../../components/useAnnouncement.js";
 import { listArticlesByIds } from "../../data/articles.js";
 import { usePackQuery } from "../../data/DatabaseContext.js";
 import { radii, spacing } from "../../theme/layout.js";
@@ -25,14 +26,15 @@ export function PendingBubble() {
 }
 
 /** The answer is plain text, so it can neither load a picture nor open a link. */
-export default function AnswerBubble({ message }) {
+export default function AnswerBubble({ message, isNew, onLayout }) {
   const { t } = useTranslation();
   const [textScale] = useSetting("textScale");
   const citedArticles = usePackQuery(listArticlesByIds, message.citedArticleIds);
+  useAnnouncement(isNew ? message.text : null);
 
   return (
-    <Card style={styles.bubble}>
-      <AppText variant="articleBody" scale={textScale} selectable aria-live="polite">
+    <Card style={styles.bubble} onLayout={isNew ? onLayout : undefined}>
+      <AppText variant="articleBody" scale={textScale} selectable>
         {message.text}
       </AppText>
       {citedArticles.length > 0 && (

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import {
   advanceTime,
   goBack,
@@ -95,6 +96,15 @@ test("a citation of an article that was not sent is dropped", async () => {
   await sendQuestion();
 
   expect(screen.getAllByLabelText(/^Source: /)).toEqual([screen.getByLabelText(CITATION)]);
+});
+
+test("a screen reader announces a new answer", async () => {
+  const { ask } = await renderChat();
+  ask.mockResolvedValue({ answer: "A king.", citedArticleIds: ["khufu"] });
+
+  await sendQuestion();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("A king.");
 });
 
 test("Markdown in an answer stays text", async () => {

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Button from "../../components/Button.jsx";
 import Notice from "../../components/Notice.jsx";
@@ -9,13 +9,12 @@ import { useBottomInset } from "../../components/useBottomInset.js";
 import { spacing } from "../../theme/layout.js";
 import { selectIsPremium } from "../billing/entitlementSlice.js";
 import { useSetting } from "../settings/useSetting.js";
-import AnswerBubble, { PendingBubble } from "./AnswerBubble.jsx";
 import { selectThread } from "./chatSlice.js";
 import { askQuestion, requestAnswer } from "./chatThunks.js";
 import Composer from "./Composer.jsx";
 import ConsentDialog from "./ConsentDialog.jsx";
+import MessageList from "./MessageList.jsx";
 import PremiumPrompt from "./PremiumPrompt.jsx";
-import QuestionBubble from "./QuestionBubble.jsx";
 import Suggestions from "./Suggestions.jsx";
 import { useIsOnline } from "./useIsOnline.js";
 
@@ -29,7 +28,6 @@ export default function Conversation({ threadId, article }) {
   const [hasConsent] = useSetting("hasChatConsent");
   const [draft, setDraft] = useState("");
   const [awaitingConsent, setAwaitingConsent] = useState(null);
-  const scrollViewRef = useRef(null);
   const paddingBottom = useBottomInset();
 
   const isSending = messages.some(({ status }) => status === "sending");
@@ -57,31 +55,16 @@ export default function Conversation({ threadId, article }) {
   return (
     <>
       <Notice message={t("chat.warning")} style={styles.warning} />
-      <ScrollView
-        ref={scrollViewRef}
-        tabIndex={0}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.messages}
-        onContentSizeChange={() => messages.length > 0 && scrollViewRef.current.scrollToEnd()}
-      >
-        {messages.length === 0 && (
+      <MessageList
+        key={threadId}
+        messages={messages}
+        isSending={isSending}
+        canRetry={canSend}
+        emptyContent={
           <Suggestions article={article} disabled={!canSend} onSelect={handleQuestion} />
-        )}
-        {messages.map((message) =>
-          message.role === "assistant" ? (
-            <AnswerBubble key={message.id} message={message} />
-          ) : (
-            <QuestionBubble
-              key={message.id}
-              message={message}
-              canRetry={canSend}
-              onRetry={() => runWithConsent(() => dispatch(requestAnswer(message)))}
-            />
-          ),
-        )}
-        {isSending && <PendingBubble />}
-      </ScrollView>
+        }
+        onRetry={(message) => runWithConsent(() => dispatch(requestAnswer(message)))}
+      />
       <View style={[styles.footer, { paddingBottom }]}>
         {isPremium && !isOnline && <Notice icon="wifi-off" isAlert message={t("chat.offline")} />}
         {isPremium ? (
@@ -105,11 +88,5 @@ export default function Conversation({ threadId, article }) {
 
 const styles = StyleSheet.create({
   warning: { marginHorizontal: spacing.gutter },
-  messages: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.lg,
-  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import AppText from "../../components/AppText.jsx";
 import Chip from "../../components/Chip.jsx";
+import { useAnnouncement } from "../../components/useAnnouncement.js";
 import { radii, spacing } from "../../theme/layout.js";
 import { createThemedStyles } from "../../theme/ThemeProvider.jsx";
 
@@ -9,6 +10,8 @@ export default function QuestionBubble({ message, canRetry, onRetry }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { text, status, failureReason } = message;
+  const failureText = status === "failed" ? t(`chat.failures.${failureReason}`) : null;
+  useAnnouncement(failureText);
 
   return (
     <View style={styles.question}>
@@ -17,10 +20,10 @@ export default function QuestionBubble({ message, canRetry, onRetry }) {
           {text}
         </AppText>
       </View>
-      {status === "failed" && (
+      {failureText && (
         <View style={styles.failure}>
           <AppText role="alert" variant="detail" color="destructive" style={styles.reason}>
-            {t(`chat.failures.${failureReason}`)}
+            {failureText}
           </AppText>
           {failureReason !== "noMatch" && (
             <Chip label={t("common.retry")} icon="refresh" disabled={!canRetry} onPress={onRetry} />

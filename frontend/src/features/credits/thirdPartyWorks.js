@@ -64,6 +64,7 @@ export const THIRD_PARTY_WORKS = {
       "BSD 2-Clause",
       "https://github.com/tad-lispy/node-damerau-levenshtein",
     ],
+    ["stemmer", "Titus Wormer", "MIT", "https://github.com/words/stemmer"],
     ["SQLite", "The SQLite authors", "Public domain", "https://sqlite.org"],
   ].map(createWork),
 };

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as Speech from "expo-speech";
-import { ScrollView, Share } from "react-native";
+import { BackHandler, Platform, ScrollView, Share } from "react-native";
 import { database } from "../../../test/pack.js";
 import {
   getLastScrollOffset,
@@ -133,6 +133,17 @@ describe("find in article", () => {
     await press("Next match");
 
     expect(screen.getByText(`2 of ${matchCount}`)).toBeOnTheScreen();
+  });
+
+  test("takes over the back button on Android only, and closes on it", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    await openReader();
+    addListener.mockClear();
+    await press("Find in article");
+
+    act(() => addListener.mock.calls.forEach(([, listener]) => listener()));
+
+    expect(screen.queryByLabelText("Close find") === null).toBe(Platform.OS === "android");
   });
 
   test("wraps from the first match to the last", async () => {

@@ -3,7 +3,7 @@ import { openSettings } from "expo-linking";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 import Chip from "../../components/Chip.jsx";
 import ChipRow from "../../components/ChipRow.jsx";
 import Row from "../../components/Row.jsx";
@@ -14,7 +14,6 @@ import { useServices } from "../../services/ServicesContext.js";
 import { spacing } from "../../theme/layout.js";
 import { useSetting } from "../settings/useSetting.js";
 import { applyTimeOfDay } from "./reminderDates.js";
-import { selectIsPermissionDenied } from "./remindersSlice.js";
 import { changeReminder, enableReminders } from "./reminderThunks.js";
 
 function WeekdayChips({ weekdays, onChange }) {
@@ -51,7 +50,7 @@ export default function ReminderSettings() {
   const showToast = useToast();
   const { TimePicker } = useServices();
   const [{ enabled, timeOfDay, weekdays }] = useSetting("reminder");
-  const isPermissionDenied = useSelector(selectIsPermissionDenied);
+  const [isPermissionDenied] = useSetting("isNotificationDenied");
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const time = applyTimeOfDay(new Date(), timeOfDay);

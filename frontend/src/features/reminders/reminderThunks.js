@@ -1,8 +1,11 @@
 import i18n from "../../../i18n/index.js";
 import { getArticleOfTheDay } from "../library/suggestions.js";
-import { selectSettings, settingsChanged } from "../settings/settingsSlice.js";
+import {
+  selectAreSettingsUnknown,
+  selectSettings,
+  settingsChanged,
+} from "../settings/settingsSlice.js";
 import { listReminderDates } from "./reminderDates.js";
-import { permissionChecked, selectIsPermissionDenied } from "./remindersSlice.js";
 
 export const changeReminder = (changes) => (dispatch, getState) => {
   const { reminder } = selectSettings(getState());
@@ -14,7 +17,7 @@ export const enableReminders =
   () =>
   async (dispatch, _getState, { services: { notifications } }) => {
     const isGranted = await notifications.requestPermission().catch(() => false);
-    dispatch(permissionChecked(isGranted));
+    dispatch(settingsChanged({ isNotificationDenied: !isGranted }));
     dispatch(changeReminder({ enabled: isGranted }));
   };
 
@@ -22,10 +25,11 @@ export const enableReminders =
 export const rescheduleReminders =
   () =>
   async (dispatch, getState, { services: { notifications }, database }) => {
+    if (selectAreSettingsUnknown(getState())) return;
     const getReminder = () => selectSettings(getState()).reminder;
-    if (getReminder().enabled || selectIsPermissionDenied(getState())) {
+    if (getReminder().enabled || selectSettings(getState()).isNotificationDenied) {
       const isGranted = await notifications.checkPermission();
-      dispatch(permissionChecked(isGranted));
+      dispatch(settingsChanged({ isNotificationDenied: !isGranted }));
       if (!isGranted && getReminder().enabled) dispatch(changeReminder({ enabled: false }));
     }
 

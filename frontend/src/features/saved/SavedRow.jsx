@@ -1,10 +1,12 @@
 import { format } from "date-fns/format";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { useDispatch, useSelector } from "react-redux";
 import AppText from "../../components/AppText.jsx";
 import Icon from "../../components/Icon.jsx";
+import { openArticle } from "../../components/navigation.js";
 import { useToast } from "../../components/ToastProvider.jsx";
 import { radii, spacing } from "../../theme/layout.js";
 import { createThemedStyles } from "../../theme/ThemeProvider.jsx";
@@ -34,6 +36,8 @@ export default function SavedRow({ article }) {
   const showToast = useToast();
   const savedArticle = useSelector((state) => selectSavedArticle(state, article.id));
 
+  const isSwipingRef = useRef(false);
+
   function handleRemove() {
     dispatch(articleUnsaved(article.id));
     showToast({
@@ -47,12 +51,13 @@ export default function SavedRow({ article }) {
   if (!savedArticle) return null;
 
   return (
-    // The key resets the swipe when the list recycles this row for another article.
     <Swipeable
-      key={article.id}
       rightThreshold={REMOVE_THRESHOLD}
       containerStyle={styles.swipeable}
       renderRightActions={() => <RemovePanel />}
+      childrenContainerStyle={styles.row}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableOpen={handleRemove}
     >
       <ArticleLinkRow
@@ -60,6 +65,7 @@ export default function SavedRow({ article }) {
         detail={t("saved.savedOn", { date: format(savedArticle.savedAt, "d MMM yyyy") })}
         accessibilityActions={[{ name: "remove", label: t("saved.remove") }]}
         onAccessibilityAction={handleRemove}
+        onPress={() => !isSwipingRef.current && openArticle(article.id)}
       />
     </Swipeable>
   );
@@ -67,6 +73,7 @@ export default function SavedRow({ article }) {
 
 const useStyles = createThemedStyles((colors) => ({
   swipeable: { overflow: "visible" },
+  row: { borderRadius: radii.card, backgroundColor: colors.card },
   panel: {
     flex: 1,
     flexDirection: "row",

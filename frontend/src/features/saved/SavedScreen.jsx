@@ -22,7 +22,8 @@ export default function SavedScreen() {
       <TabHeader title={t("saved.title")} />
       <ScreenList
         data={articles}
-        renderItem={({ item }) => <SavedRow article={item} />}
+        // The key resets the swipe when the list recycles a row for another article.
+        renderItem={({ item }) => <SavedRow key={item.id} article={item} />}
         ListHeaderComponent={
           articles.length > 0 ? (
             <AppText variant="detail" color="secondary" style={styles.hint}>

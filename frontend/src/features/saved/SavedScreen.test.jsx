@@ -12,7 +12,7 @@ async function renderWithSavedArticles() {
     await press("Save article");
     await goBack();
   }
-  await press("Saved", "tab");
+  await navigateTo("/saved");
   return device;
 }
 

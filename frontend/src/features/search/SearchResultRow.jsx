@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import AppText from "../../components/AppText.jsx";
 import { openArticle } from "../../components/navigation.js";
 import ArticleLinkRow from "../access/ArticleLinkRow.jsx";
 import HighlightedText from "./HighlightedText.jsx";
@@ -10,17 +9,13 @@ const joinParts = (parts) => parts.map(({ text }) => text).join("");
 /** The reader's route parameters for the first match of `snippet`, and the text that follows it. */
 function getMatchParameters(snippet) {
   const matchIndex = snippet.findIndex(({ isMatch }) => isMatch);
-  const [passage] = joinParts(snippet.slice(matchIndex)).split(/\n|…| · /);
+  const [passage] = joinParts(snippet.slice(matchIndex)).split(/…| · /);
   return { find: snippet[matchIndex].text, passage };
 }
 
 export default function SearchResultRow({ result, words, onOpen }) {
   const { t } = useTranslation();
-  const hasBodyMatch = Boolean(result.snippet?.some(({ isMatch }) => isMatch));
-  const snippetParts = result.snippet?.map((part) => ({
-    ...part,
-    text: part.text.replace(/\n+/g, " "),
-  }));
+  const hasBodyMatch = result.snippet?.length > 0;
 
   function handlePress() {
     onOpen();
@@ -32,15 +27,17 @@ export default function SearchResultRow({ result, words, onOpen }) {
       article={result}
       title={<HighlightedText variant="rowTitle" parts={highlightWords(result.title, words)} />}
       detail={result.alias ? t("search.alias", { alias: result.alias }) : undefined}
-      accessibilityHint={hasBodyMatch ? joinParts(snippetParts) : result.summary}
+      accessibilityHint={hasBodyMatch ? joinParts(result.snippet) : result.summary}
       onPress={handlePress}
     >
       {hasBodyMatch ? (
-        <HighlightedText variant="detail" parts={snippetParts} />
+        <HighlightedText variant="detail" parts={result.snippet} />
       ) : (
-        <AppText variant="detail" numberOfLines={2}>
-          {result.summary}
-        </AppText>
+        <HighlightedText
+          variant="detail"
+          numberOfLines={result.snippet ? undefined : 2}
+          parts={highlightWords(result.summary, result.snippet ? words : [])}
+        />
       )}
     </ArticleLinkRow>
   );

@@ -1,7 +1,7 @@
 import { listSignificantWords } from "../../data/search/nameKeys.js";
 import { splitWords } from "../../data/search/splitWords.js";
 
-/** Splits a name into `{ text, isMatch }` parts, marking each word that a query word begins. */
+/** Splits `name`, a title or a summary, into `{ text, isMatch }` parts, marking each word that a query word begins. */
 export function highlightWords(name, queryWords) {
   const prefixes = listSignificantWords(queryWords);
   return name.split(/([\s–-]+)/).map((text) => {

@@ -24,7 +24,7 @@ export default function AppearanceControls() {
       <View style={styles.sizeRow}>
         <View style={styles.sizeText}>
           <AppText variant="strong">{t("settings.textSize")}</AppText>
-          <AppText variant="detail" color="secondary" aria-live="polite">
+          <AppText variant="detail" color="secondary">
             {Math.round(textScale * 100)}%
           </AppText>
         </View>

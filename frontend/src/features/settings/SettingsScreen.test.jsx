@@ -14,8 +14,6 @@ import {
 } from "../../../test/renderApp.jsx";
 import { getArticle } from "../../data/articles.js";
 
-jest.mock("@react-native-community/datetimepicker", () => jest.fn(() => null));
-
 const DAY_MS = 24 * 60 * 60 * 1000;
 const REMINDER_SWITCH = /Reading reminders/;
 
@@ -105,6 +103,14 @@ test("text size and theme are kept across launches", async () => {
 
   expect(screen.getByText("115%")).toBeOnTheScreen();
   expect(screen.getByRole("radio", { name: "Dark" })).toBeChecked();
+});
+
+test("the theme also reaches the platform's own dialogs", async () => {
+  const device = await renderApp({ path: "/settings" });
+
+  await press("Dark", "radio");
+
+  expect(device.applyNativeTheme).toHaveBeenLastCalledWith("dark");
 });
 
 test("Manage subscription opens this platform's store", async () => {

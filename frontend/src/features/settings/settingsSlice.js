@@ -1,5 +1,6 @@
 import { createSelector, createSlice } from "@reduxjs/toolkit";
 import * as v from "valibot";
+import { selectHasKeyFailed } from "../../store/storageStatusSlice.js";
 import { TEXT_SCALES } from "../../theme/typography.js";
 
 export const THEME_PREFERENCES = ["system", "light", "dark"];
@@ -9,6 +10,7 @@ const DEFAULT_SETTINGS = {
   theme: "system",
   textScale: 1,
   hasChatConsent: false,
+  isNotificationDenied: false,
   reminder: { enabled: false, timeOfDay: "19:00", weekdays: [1, 2, 3, 4, 5, 6, 7] },
 };
 
@@ -18,6 +20,7 @@ const settingsSchema = v.partial(
     theme: v.picklist(THEME_PREFERENCES),
     textScale: v.picklist(TEXT_SCALES),
     hasChatConsent: v.boolean(),
+    isNotificationDenied: v.boolean(),
     reminder: v.object({
       enabled: v.boolean(),
       timeOfDay: v.pipe(v.string(), v.isoTime()),
@@ -51,3 +54,8 @@ export const settingsBinding = {
   select: settingsSlice.selectSlice,
   hydrate: settingsSlice.actions.settingsLoaded,
 };
+
+/** While the stored settings cannot be read, the defaults say nothing about what the reader chose. */
+export function selectAreSettingsUnknown(state) {
+  return selectHasKeyFailed(state, settingsBinding.key) && !selectSettings(state).isOnboarded;
+}

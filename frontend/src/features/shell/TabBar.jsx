@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 import AppText from "../../components/AppText.jsx";
 import Icon from "../../components/Icon.jsx";
@@ -13,6 +13,8 @@ import { maxFontScales } from "../../theme/typography.js";
 
 const MAX_BAR_WIDTH = 520;
 const BAR_PADDING = 6;
+// VoiceOver has no trait for a tab, only for the bar that holds the buttons.
+const [BAR_ROLE, TAB_ROLE] = Platform.OS === "ios" ? ["tabbar", "button"] : ["tablist", "tab"];
 const FADE_LOCATIONS = [0, 0.7];
 const CAPSULE_SPRING = { damping: 22, stiffness: 240, mass: 1 };
 
@@ -53,7 +55,7 @@ export default function TabBar({ state, navigation }) {
         locations={FADE_LOCATIONS}
         style={[styles.fade, { height: bottom + sizes.tabBar + spacing.sm }]}
       />
-      <View role="tablist" style={[styles.bar, { bottom, width: barWidth }]}>
+      <View accessibilityRole={BAR_ROLE} style={[styles.bar, { bottom, width: barWidth }]}>
         <Animated.View style={[styles.capsule, { width: tabWidth }, capsuleStyle]} />
         {state.routes.map((route, index) => {
           const { icon, activeIcon, color = "text" } = TABS[route.name];
@@ -61,7 +63,7 @@ export default function TabBar({ state, navigation }) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isActive}
               style={styles.tab}
               onPress={() => handlePress(route)}

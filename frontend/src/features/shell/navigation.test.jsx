@@ -78,6 +78,7 @@ test.each(["/article/unknown", "/category/unknown", "/credits/unknown", "/no/suc
 test("the tab bar gives way to the keyboard", async () => {
   const addListener = jest.spyOn(Keyboard, "addListener");
   await renderApp();
+  expect(screen.getByText("Explore")).toBeOnTheScreen();
 
   act(() => {
     for (const [eventName, listener] of addListener.mock.calls) {
@@ -85,7 +86,7 @@ test("the tab bar gives way to the keyboard", async () => {
     }
   });
 
-  expect(screen.queryByRole("tab")).toBeNull();
+  expect(screen.queryByText("Explore")).toBeNull();
 });
 
 test("a render error shows a recovery screen that leads back into the app", async () => {
@@ -122,4 +123,22 @@ test("a save that cannot be stored is reported", async () => {
   await press("Save article");
 
   expect(screen.getByText(/can't use this phone's storage/)).toBeOnTheScreen();
+});
+
+test("unreadable settings do not send a returning reader to onboarding", async () => {
+  const device = await createDevice();
+  device.storage.shouldFail = (_operation, key) => key === "seshat.settings";
+
+  await launchApp(device);
+
+  expectHome();
+});
+
+test("a sheet closes when another screen opens", async () => {
+  await renderApp({ account: "owner", path: "/article/khufu" });
+  await press("Contents");
+
+  await navigateTo("/article/djer");
+
+  expect(screen.queryByText("Introduction", { includeHiddenElements: true })).toBeNull();
 });

@@ -4,6 +4,7 @@ import AppText from "../../../components/AppText.jsx";
 import IconButton from "../../../components/IconButton.jsx";
 import SearchField from "../../../components/SearchField.jsx";
 import { useAndroidBack } from "../../../components/useAndroidBack.js";
+import { useAnnouncement } from "../../../components/useAnnouncement.js";
 import { MAX_QUERY_LENGTH } from "../../../data/search/searchArticles.js";
 import { spacing } from "../../../theme/layout.js";
 
@@ -15,6 +16,9 @@ const STEPS = [
 /** `find` is the result of useFindInArticle. */
 export default function FindBar({ find }) {
   const { t } = useTranslation();
+  const countText =
+    find.query && t("reader.matchCount", { count: find.matchCount, number: find.matchIndex + 1 });
+  useAnnouncement(countText);
   useAndroidBack(find.close);
 
   return (
@@ -26,9 +30,8 @@ export default function FindBar({ find }) {
         value={find.query}
         style={styles.field}
         trailing={
-          <AppText variant="detail" color="secondary" aria-live="polite" style={styles.count}>
-            {find.query &&
-              t("reader.matchCount", { count: find.matchCount, number: find.matchIndex + 1 })}
+          <AppText variant="detail" color="secondary" style={styles.count}>
+            {countText}
           </AppText>
         }
         onChangeText={find.setQuery}

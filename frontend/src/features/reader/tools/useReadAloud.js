@@ -18,6 +18,8 @@ export function useReadAloud(blocks, onBlockStart) {
     onBlockStart(blockIndex);
     Speech.speak(blocks[blockIndex].text.slice(0, Speech.maxSpeechInputLength), {
       language: "en-GB",
+      // The app's own audio session is muted by an iPhone's silent switch.
+      useApplicationAudioSession: false,
       onDone: () => speakFrom(blockIndex + 1),
       onError() {
         stop();

@@ -7,7 +7,7 @@ import sharp from "sharp";
 
 const MAX_PHOTOGRAPH_SIZE = 1280;
 const PHOTOGRAPH_WEBP_OPTIONS = { quality: 75, effort: 4 };
-const DRAWING_WEBP_OPTIONS = { quality: 64, effort: 2 };
+const DRAWING_WEBP_OPTIONS = { quality: 58, effort: 2 };
 
 /** The name is a hash of every input of the encoder, so an existing file is never out of date. */
 function createImageFile(input, { width, height }, webpOptions) {

@@ -66,7 +66,7 @@ export function prepareLocators(places, placeIds) {
   const drawLocatorMap = createLocatorDrawer(places);
   const prepareLocator = (place) => ({
     kind: "locator",
-    caption: `${place.name} on the map. The river and the farmland are schematic.`,
+    caption: `Sketch map: ${place.name}`,
     file: createDrawingFile(drawLocatorMap(place), LOCATOR_SIZE),
     color: PIGMENTS.black.center,
     credit: MAP_CREDIT,

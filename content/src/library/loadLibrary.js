@@ -2,7 +2,6 @@ import { ContentError } from "./ContentError.js";
 import { findReferenceProblems } from "./findReferenceProblems.js";
 import { readArticles } from "./readArticles.js";
 import { readTable } from "./readTable.js";
-import { dropUnwrittenSubjects } from "./dropUnwrittenSubjects.js";
 
 /** Reads and validates a content directory. Throws a ContentError that lists every problem. */
 export function loadLibrary(contentDirectory) {
@@ -17,10 +16,7 @@ export function loadLibrary(contentDirectory) {
   // An invalid record would also be reported as unknown by everything that refers to it.
   if (problems.length > 0) throw new ContentError(problems);
 
-  const unwrittenIds = dropUnwrittenSubjects(contentDirectory, library);
-  const referenceProblems = [...findReferenceProblems(library)].filter(
-    ({ message }) => !unwrittenIds.has(message.split('"')[1]),
-  );
+  const referenceProblems = [...findReferenceProblems(library)];
   if (referenceProblems.length > 0) throw new ContentError(referenceProblems);
   return library;
 }

@@ -15,7 +15,7 @@ CREATE VIRTUAL TABLE name_index USING fts5 (
   terms, content = '', columnsize = 0, detail = none, tokenize = ascii
 );
 
--- Holds the stems of frontend/src/data/search/stems.js. Its rowid is the article's number.
+-- Holds the stems of frontend/src/data/search/textIndex.js. Its rowid is the article's number.
 CREATE VIRTUAL TABLE text_index USING fts5 (names, summary, text, content = '', tokenize = ascii);
 
 -- The words behind each stem as the articles write them, separated by spaces, for snippets.

@@ -56,6 +56,8 @@ export function writeDatabase(filePath, library, artwork) {
   const articles = deriveArticleFields(library, artwork.images);
   const database = new sqlite.Database(filePath);
   try {
+    // Smaller pages waste less space around the article bodies.
+    database.exec("PRAGMA page_size = 2048");
     database.exec("PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; BEGIN");
     database.exec(readFileSync(new URL("./schema.sql", import.meta.url), "utf8"));
     for (const [tableName, rows] of Object.entries(createTables(library, articles, artwork))) {

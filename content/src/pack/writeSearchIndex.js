@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { createNameKeys, createNameTerms } from "../../../frontend/src/data/search/nameKeys.js";
 import { createIndexSpellingKeys } from "../../../frontend/src/data/search/spellingKeys.js";
 import { splitWords, splitWrittenWords } from "../../../frontend/src/data/search/splitWords.js";
-import { listStems } from "../../../frontend/src/data/search/stems.js";
+import { listStems } from "../../../frontend/src/data/search/textIndex.js";
 import { countOccurrences } from "./deriveArticleFields.js";
 import { insertRows } from "./insertRows.js";
 

@@ -6,10 +6,9 @@ const ORDER_COLUMNS = { date: "number", title: "sortTitle" };
 
 /** The public part of an article, or null. It never includes the body. */
 export function getArticle(database, articleId) {
-  const [article] = database.all(
-    `SELECT ${ARTICLE_COLUMNS}, number, summary FROM articles WHERE id = ?`,
-    [articleId],
-  );
+  const [article] = database.all(`SELECT ${ARTICLE_COLUMNS}, summary FROM articles WHERE id = ?`, [
+    articleId,
+  ]);
   return article ?? null;
 }
 

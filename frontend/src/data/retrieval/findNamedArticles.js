@@ -18,19 +18,19 @@ function listPhrases(words) {
 }
 
 /**
- * The articles whose title or alias occurs in `words`, as `{ articleNumber, start, end }`.
+ * The articles whose title or alias occurs in `words`, as `{ articleId, start, end }`.
  * A name inside a longer one, such as Khufu in "Khufu ship", does not count.
  */
 export function findNamedArticles(database, words) {
   const phrases = listPhrases(words);
   const names = database.all(
-    `SELECT subjectKey, articleNumber FROM names
-     WHERE subjectKey IN (SELECT value FROM json_each(?)) ORDER BY alias IS NOT NULL, prominence DESC`,
+    `SELECT subjectKey, id FROM names CROSS JOIN articles ON articles.number = articleNumber
+     WHERE subjectKey IN (SELECT value FROM json_each(?)) ORDER BY alias IS NOT NULL, names.prominence DESC`,
     [JSON.stringify(phrases.map(({ key }) => key))],
   );
   const matches = phrases.flatMap(({ start, end, key }) => {
     const name = names.find(({ subjectKey }) => subjectKey === key);
-    return name ? [{ articleNumber: name.articleNumber, start, end }] : [];
+    return name ? [{ articleId: name.id, start, end }] : [];
   });
   return matches.filter(
     (match) =>

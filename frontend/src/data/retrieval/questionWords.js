@@ -12,25 +12,22 @@ export const FUNCTION_WORDS = createWordSet(`${[...PRONOUNS].join(" ")}
   summarise tell than that the then there these those to us use used very was we were what when where
   whether which while who whom whose why will with would you`);
 
-// Forms that the stemmer does not join, and the words in which an encyclopedia treats an everyday verb.
-const WORD_FORMS = [
-  "build built",
-  "bury buried burial",
-  "die died death",
-  "eat ate food",
-  "fight fought battle",
-  "find found discovered",
-  "kill killed murdered",
-  "make made",
-  "sing sang",
-  "wear wore",
-  "write wrote written",
-  "child children kids",
-  "man men",
-  "woman women",
-  "wife wives married",
-].map((forms) => forms.split(" "));
+// The words in which an encyclopedia treats what a question says in everyday words.
+const SYNONYMS = new Map(
+  Object.entries({
+    buried: "burial",
+    die: "death",
+    died: "death",
+    eat: "food",
+    fought: "battle",
+    found: "discovered",
+    kids: "child",
+    killed: "murdered",
+    wear: "clothing",
+    wife: "married",
+  }),
+);
 
-export function listWordForms(word) {
-  return WORD_FORMS.find((forms) => forms.includes(word)) ?? [word];
+export function listSynonyms(word) {
+  return SYNONYMS.has(word) ? [word, SYNONYMS.get(word)] : [word];
 }

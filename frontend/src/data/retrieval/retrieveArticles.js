@@ -1,15 +1,13 @@
 import { getArticle } from "../articles.js";
-import { listNumeralSpellings } from "../search/numerals.js";
 import { splitWords } from "../search/splitWords.js";
-import { createAnyPhraseExpression } from "../search/stems.js";
 import { getArticleCount, listCorrections } from "../search/vocabulary.js";
 import { findNamedArticles } from "./findNamedArticles.js";
-import { FUNCTION_WORDS, listWordForms, PRONOUNS } from "./questionWords.js";
+import { FUNCTION_WORDS, PRONOUNS } from "./questionWords.js";
+import { rankArticles } from "./rankArticles.js";
 import { selectSections } from "./selectSections.js";
 
 const ARTICLE_COUNT = 5;
 const MAX_TEXT_LENGTH = 8000;
-const MAX_NAMED_COUNT = 2;
 const MAX_WORD_COUNT = 16;
 const MIN_CORRECTED_LENGTH = 5;
 
@@ -40,28 +38,12 @@ function isFollowUp(database, words, contentWords, namedArticles) {
   return isShort && contentWords.every((word) => getArticleCount(database, word) > 0);
 }
 
-/** Article numbers by relevance. BM25 is negative, and the factor favours the main articles. */
-function rankArticles(database, words) {
-  if (words.length === 0) return [];
-  return database
-    .all(
-      `SELECT number FROM text_index CROSS JOIN articles ON number = text_index.rowid
-       WHERE text_index MATCH ?
-       ORDER BY bm25(text_index, 3, 4, 1) * (1 + 0.4 * prominence / (prominence + 60.0)) LIMIT ?`,
-      [
-        createAnyPhraseExpression(words.flatMap(listNumeralSpellings).flatMap(listWordForms)),
-        ARTICLE_COUNT,
-      ],
-    )
-    .map(({ number }) => number);
-}
-
-function listArticleTexts(database, articleNumbers) {
+function listArticleTexts(database, articleIds) {
   return database.all(
-    `SELECT articles.id, title, text FROM json_each(?) AS numbers
-     CROSS JOIN articles ON articles.number = numbers.value
-     JOIN article_bodies USING (number) ORDER BY numbers.key`,
-    [JSON.stringify(articleNumbers)],
+    `SELECT articles.id, title, text FROM json_each(?) AS ids
+     CROSS JOIN articles ON articles.id = ids.value
+     JOIN article_bodies USING (number) ORDER BY ids.key LIMIT ?`,
+    [JSON.stringify(articleIds), ARTICLE_COUNT],
   );
 }
 
@@ -77,17 +59,17 @@ export function retrieveArticles(database, question, { previousSubjectId, pinned
   const subjectId =
     pinnedArticleId ??
     (isFollowUp(database, words, contentWords, namedArticles) ? previousSubjectId : null);
+  const namedIds = namedArticles.map(({ articleId }) => articleId);
+  const leadingIds = [subjectId, namedIds[0]].filter(Boolean);
   const subject = subjectId ? getArticle(database, subjectId) : null;
-  const subjectWords = selectContentWords(database, splitWords(subject?.title ?? ""));
-  const rankedNumbers = rankArticles(database, [...subjectWords, ...contentWords]);
-  const namedNumbers = namedArticles.slice(0, MAX_NAMED_COUNT).map((named) => named.articleNumber);
+  const titleWords = splitWords(subject?.title ?? "");
+  const rankedIds = rankArticles(
+    database,
+    selectContentWords(database, [...titleWords, ...contentWords]),
+    [...leadingIds, ...namedIds],
+  );
 
-  const articleNumbers = new Set([
-    ...(subject ? [subject.number] : []),
-    ...namedNumbers,
-    ...rankedNumbers,
-  ]);
-  return listArticleTexts(database, [...articleNumbers].slice(0, ARTICLE_COUNT)).map((article) => ({
+  return listArticleTexts(database, [...new Set([...leadingIds, ...rankedIds])]).map((article) => ({
     ...article,
     text: selectSections(article.text, contentWords, MAX_TEXT_LENGTH),
   }));

@@ -6,13 +6,15 @@ import { database } from "../../../test/pack.js";
 import { retrieveArticles } from "./retrieveArticles.js";
 import { selectSections } from "./selectSections.js";
 
-const QUESTIONS_PATH = path.join(__dirname, "../../../../benchmarks/questions.csv");
+const BENCHMARK_DIRECTORY = path.join(__dirname, "../../../../benchmarks");
 
 const retrieveIds = (question, options) =>
   retrieveArticles(database, question, options).map(({ id }) => id);
 
 test("at least 90% of the sample questions retrieve their article", () => {
-  const rows = parse(readFileSync(QUESTIONS_PATH, "utf8"), { columns: true });
+  const rows = ["questions.csv", "held-out-questions.csv"].flatMap((fileName) =>
+    parse(readFileSync(path.join(BENCHMARK_DIRECTORY, fileName), "utf8"), { columns: true }),
+  );
 
   const answeredRows = rows.filter((row) =>
     retrieveArticles(database, row.question).some(({ title }) =>

@@ -2,16 +2,13 @@ import { ARTICLE_COLUMNS } from "../articles.js";
 import { createSnippet } from "./createSnippet.js";
 import { listNumeralSpellings } from "./numerals.js";
 import { omitStopWords } from "./splitWords.js";
-import { createAnyPhraseExpression, listWrittenForms } from "./stems.js";
+import { createAnyPhraseExpression, listWrittenForms, SCORED_MATCHES_SQL } from "./textIndex.js";
 import { getArticleCount, listCompletions } from "./vocabulary.js";
 
-// The weights are those of the columns names, summary and text.
 const TEXT_MATCHES_SQL = `
-  SELECT ${ARTICLE_COLUMNS}, summary, text
-  FROM (SELECT rowid AS number, bm25(text_index, 6, 3, 1) AS score FROM text_index
-        WHERE text_index MATCH ? ORDER BY score LIMIT ?)
+  SELECT ${ARTICLE_COLUMNS}, summary, text FROM (${SCORED_MATCHES_SQL})
   CROSS JOIN articles USING (number) CROSS JOIN article_bodies USING (number)
-  ORDER BY score`;
+  ORDER BY score DESC`;
 
 /** The index is stemmed, so an incomplete last word is expanded from the unstemmed vocabulary. */
 function listSpellings(database, word, isLastWord) {

@@ -13,6 +13,7 @@ const listMatchedWords = (query) =>
 test.each([
   ["case", "oSiRiS", "Osiris"],
   ["diacritics", "Ptaḥ", "Ptah"],
+  ["a ligature", "Cæsarion", "Caesarion"],
   ["apostrophes", "Qaa", "Qa'a"],
   ["hyphens", "deir el medina", "Deir el-Medina"],
   ["word order", "carter howard", "Howard Carter"],

@@ -7,6 +7,9 @@ const WRITTEN_WORD_PATTERN = new RegExp(
 );
 const TOMB_NUMBER_PATTERN = /\b(kv|qv|tt|wv|db)[\s.-]+(?=\d)/g;
 
+// Letters that Unicode does not decompose.
+const LETTER_SPELLINGS = { æ: "ae", œ: "oe", ø: "o", ß: "ss" };
+
 const STOP_WORDS = new Set(["a", "an", "and", "at", "for", "in", "of", "on", "the", "to"]);
 
 /** Lower-cases `text` and removes its diacritics. */
@@ -14,7 +17,8 @@ export function foldText(text) {
   return text
     .normalize("NFKD")
     .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[æœøß]/g, (letter) => LETTER_SPELLINGS[letter]);
 }
 
 /**

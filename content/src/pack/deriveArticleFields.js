@@ -1,5 +1,6 @@
 import { replaceNumerals } from "../../../frontend/src/data/search/numerals.js";
 import { splitWords } from "../../../frontend/src/data/search/splitWords.js";
+import { sortByDate } from "./sortByDate.js";
 
 const FEATURED_PROMINENCE = 60;
 const WORDS_PER_PROMINENCE_POINT = 25;
@@ -40,23 +41,21 @@ export function deriveArticleFields({ articles, categories, periods }, images) {
     articles.flatMap((article) => [...new Set([...article.linkTargets, ...article.relatedIds])]),
   );
 
-  return articles
-    .map((article) => {
-      const wordCount = article.text.split(/\s+/).length;
-      return {
-        ...article,
-        wordCount,
-        sortTitle: createSortTitle(article.title),
-        categoryName: categoryNames.get(article.categoryIds[0]),
-        periodName: findPeriodName(periods, article.eraStartYear),
-        coverFileName: covers.get(article.id).fileName,
-        coverColor: covers.get(article.id).color,
-        prominence:
-          (incomingLinkCounts.get(article.id) ?? 0) +
-          Math.min(Math.ceil(wordCount / WORDS_PER_PROMINENCE_POINT), MAX_LENGTH_PROMINENCE) +
-          (article.featured ? FEATURED_PROMINENCE : 0),
-      };
-    })
-    .sort((a, b) => a.eraStartYear - b.eraStartYear || a.sortTitle.localeCompare(b.sortTitle, "en"))
-    .map((article, index) => ({ ...article, number: index + 1 }));
+  const derivedArticles = articles.map((article) => {
+    const wordCount = article.text.split(/\s+/).length;
+    return {
+      ...article,
+      wordCount,
+      sortTitle: createSortTitle(article.title),
+      categoryName: categoryNames.get(article.categoryIds[0]),
+      periodName: findPeriodName(periods, article.eraStartYear),
+      coverFileName: covers.get(article.id).fileName,
+      coverColor: covers.get(article.id).color,
+      prominence:
+        (incomingLinkCounts.get(article.id) ?? 0) +
+        Math.min(Math.ceil(wordCount / WORDS_PER_PROMINENCE_POINT), MAX_LENGTH_PROMINENCE) +
+        (article.featured ? FEATURED_PROMINENCE : 0),
+    };
+  });
+  return sortByDate(derivedArticles).map((article, index) => ({ ...article, number: index + 1 }));
 }

@@ -93,6 +93,7 @@ CREATE TABLE images (
   id TEXT NOT NULL,
   kind TEXT NOT NULL,
   fileName TEXT NOT NULL,
+  localPath TEXT GENERATED ALWAYS AS ('images/' || fileName),
   width INTEGER NOT NULL,
   height INTEGER NOT NULL,
   color TEXT NOT NULL,

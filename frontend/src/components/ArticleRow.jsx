@@ -7,8 +7,15 @@ import { formatArticleEra } from "./formatEra.js";
 import LockIcon from "./LockIcon.jsx";
 import Thumbnail from "./Thumbnail.jsx";
 
-/** `title` replaces the title element, `detail` replaces the era, and `children` follow it. */
-export default function ArticleRow({ article, lockState, title, detail, children, ...cardProps }) {
+/** `detail` replaces the era, and `children` follow it. `renderText` can mark up the title and `detail`. */
+export default function ArticleRow({
+  article,
+  lockState,
+  detail,
+  renderText = (text) => text,
+  children,
+  ...cardProps
+}) {
   const { t } = useTranslation();
   const detailText = detail ?? formatArticleEra(article);
 
@@ -20,9 +27,9 @@ export default function ArticleRow({ article, lockState, title, detail, children
     >
       <Thumbnail item={article} />
       <View style={styles.text}>
-        {title ?? <AppText variant="rowTitle">{article.title}</AppText>}
+        <AppText variant="rowTitle">{renderText(article.title)}</AppText>
         <AppText variant="detail" color="secondary">
-          {detailText}
+          {detail ? renderText(detail) : detailText}
         </AppText>
         {children}
       </View>

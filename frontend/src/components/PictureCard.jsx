@@ -21,14 +21,16 @@ export default function PictureCard({ item, eyebrow, title, style, ...touchableP
         locations={SHADE_LOCATIONS}
         style={styles.shade}
       >
-        <AppText
-          variant="eyebrow"
-          color="goldOnPicture"
-          numberOfLines={1}
-          maxFontSizeMultiplier={maxFontScales.fixed}
-        >
-          {eyebrow}
-        </AppText>
+        {eyebrow && (
+          <AppText
+            variant="eyebrow"
+            color="goldOnPicture"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.fixed}
+          >
+            {eyebrow}
+          </AppText>
+        )}
         <AppText
           variant="rowTitle"
           color="onPicture"

@@ -7,6 +7,8 @@ export const pigments = {
   black: "#43321C",
 };
 
+export const pigmentShades = { lapis: "#0D1C3D", malachite: "#0A2C29" };
+
 // Colours on and over pictures, which do not change with the theme.
 const sharedColors = {
   gold: "#D4AF37",

@@ -18,7 +18,7 @@ export default function ArticleCarousel({ articles, size = "small" }) {
         <PictureCard
           key={article.id}
           item={article}
-          eyebrow={article.categoryName}
+          eyebrow={size === "large" ? article.categoryName : undefined}
           title={article.title}
           style={CARD_SIZES[size]}
           onPress={() => openArticle(article.id)}

@@ -1,11 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
-import AppText from "../../components/AppText.jsx";
-import Card from "../../components/Card.jsx";
+import { ScrollView, StyleSheet } from "react-native";
 import Chip from "../../components/Chip.jsx";
 import IconButton from "../../components/IconButton.jsx";
-import IconTile from "../../components/IconTile.jsx";
 import { openArticle } from "../../components/navigation.js";
 import Screen from "../../components/Screen.jsx";
 import SectionHeader from "../../components/SectionHeader.jsx";
@@ -17,28 +14,7 @@ import { getPackSummary } from "../../data/credits.js";
 import { useDatabase, usePackQuery } from "../../data/DatabaseContext.js";
 import { spacing } from "../../theme/layout.js";
 import ArticleList from "./ArticleList.jsx";
-
-const VIEW_ICONS = { map: "map-outline", timeline: "timeline-clock-outline" };
-
-function ViewCards() {
-  const { t } = useTranslation();
-
-  return (
-    <View style={styles.views}>
-      {Object.entries(VIEW_ICONS).map(([name, icon]) => (
-        <Card key={name} style={styles.view} onPress={() => router.push(`/${name}`)}>
-          <IconTile icon={icon} size={44} />
-          <View>
-            <AppText variant="rowTitle">{t(`views.${name}`)}</AppText>
-            <AppText variant="detail" color="secondary">
-              {t(`library.viewHint.${name}`)}
-            </AppText>
-          </View>
-        </Card>
-      ))}
-    </View>
-  );
-}
+import ViewCards from "./ViewCards.jsx";
 
 function CategoryChips() {
   const categories = usePackQuery(listCategories);
@@ -95,8 +71,6 @@ export default function ExploreScreen() {
 }
 
 const styles = StyleSheet.create({
-  views: { flexDirection: "row", gap: spacing.md },
-  view: { flex: 1, gap: spacing.md, padding: spacing.lg },
   chips: { marginHorizontal: -spacing.gutter },
   chipContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

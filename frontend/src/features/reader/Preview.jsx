@@ -1,8 +1,6 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import AppText from "../../components/AppText.jsx";
-import Button from "../../components/Button.jsx";
 import Icon from "../../components/Icon.jsx";
 import Screen from "../../components/Screen.jsx";
 import { useBottomInset } from "../../components/useBottomInset.js";
@@ -10,6 +8,7 @@ import { listImages } from "../../data/articles.js";
 import { usePackQuery } from "../../data/DatabaseContext.js";
 import { contentColumn, spacing } from "../../theme/layout.js";
 import FreeChoiceActions from "../access/FreeChoiceActions.jsx";
+import CreditsButton from "../credits/CreditsButton.jsx";
 import { computeMinutesLeft } from "../reading/readingTime.js";
 import { useSetting } from "../settings/useSetting.js";
 import ArticleTitle from "./ArticleTitle.jsx";
@@ -41,13 +40,7 @@ export default function Preview({ article }) {
             <AppText variant="detail" color="secondary">
               {t("reading.duration", { count: computeMinutesLeft(article.wordCount) })}
             </AppText>
-            <Button
-              label={t("credits.title")}
-              icon="information-outline"
-              variant="plain"
-              isCompact
-              onPress={() => router.push(`/credits/${article.id}`)}
-            />
+            <CreditsButton articleId={article.id} />
           </View>
         </View>
       </ScrollView>

@@ -10,6 +10,7 @@ import { getArticleCredits } from "../../data/credits.js";
 import { usePackQuery } from "../../data/DatabaseContext.js";
 import { spacing } from "../../theme/layout.js";
 import ArticleLinkRow from "../access/ArticleLinkRow.jsx";
+import CreditsButton from "../credits/CreditsButton.jsx";
 import Figure from "./Figure.jsx";
 
 function ReaderFooter({ article, locators }) {
@@ -45,13 +46,7 @@ function ReaderFooter({ article, locators }) {
         <AppText variant="detail" color="secondary" isCentered>
           {t("credits.byline", { author: authors, licence })}
         </AppText>
-        <Button
-          label={t("credits.title")}
-          icon="information-outline"
-          variant="plain"
-          isCompact
-          onPress={() => router.push(`/credits/${article.id}`)}
-        />
+        <CreditsButton articleId={article.id} />
       </View>
     </View>
   );

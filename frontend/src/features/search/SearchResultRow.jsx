@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
+import AppText from "../../components/AppText.jsx";
 import { openArticle } from "../../components/navigation.js";
 import ArticleLinkRow from "../access/ArticleLinkRow.jsx";
-import HighlightedText from "./HighlightedText.jsx";
+import Highlights from "./Highlights.jsx";
 import { highlightWords } from "./highlightWords.js";
 
 const joinParts = (parts) => parts.map(({ text }) => text).join("");
@@ -16,6 +17,9 @@ function getMatchParameters(snippet) {
 export default function SearchResultRow({ result, words, onOpen }) {
   const { t } = useTranslation();
   const hasBodyMatch = result.snippet?.length > 0;
+  const highlight = (text) => <Highlights parts={highlightWords(text, words)} />;
+  // A result without a snippet matched by name, which is highlighted already.
+  const summary = result.snippet ? highlight(result.summary) : result.summary;
 
   function handlePress() {
     onOpen();
@@ -25,20 +29,14 @@ export default function SearchResultRow({ result, words, onOpen }) {
   return (
     <ArticleLinkRow
       article={result}
-      title={<HighlightedText variant="rowTitle" parts={highlightWords(result.title, words)} />}
+      renderText={highlight}
       detail={result.alias ? t("search.alias", { alias: result.alias }) : undefined}
       accessibilityHint={hasBodyMatch ? joinParts(result.snippet) : result.summary}
       onPress={handlePress}
     >
-      {hasBodyMatch ? (
-        <HighlightedText variant="detail" parts={result.snippet} />
-      ) : (
-        <HighlightedText
-          variant="detail"
-          numberOfLines={result.snippet ? undefined : 2}
-          parts={highlightWords(result.summary, result.snippet ? words : [])}
-        />
-      )}
+      <AppText variant="detail" numberOfLines={result.snippet ? undefined : 2}>
+        {hasBodyMatch ? <Highlights parts={result.snippet} /> : summary}
+      </AppText>
     </ArticleLinkRow>
   );
 }

@@ -4,9 +4,8 @@ import AppText from "../../../components/AppText.jsx";
 import { openArticle } from "../../../components/navigation.js";
 import { radii, spacing } from "../../../theme/layout.js";
 import { createThemedStyles } from "../../../theme/ThemeProvider.jsx";
+import { computeColumnWidths } from "./computeColumnWidths.js";
 import { ArticleTextContext, BlockContext } from "./MarkdownContext.js";
-
-const CELL = { characterWidth: 8.4, minCharacterCount: 4, maxCharacterCount: 24 };
 
 export function TextGroup({ variant, isHeading, children }) {
   const { textScale } = useContext(ArticleTextContext);
@@ -71,15 +70,11 @@ export function TableRow({ isHeader, children }) {
 }
 
 /** Rows are laid out separately, so every cell of a column derives the same width. */
-export function TableCell({ columnLength, children }) {
+export function TableCell({ columnIndex, columnLengths, children }) {
   const styles = useStyles();
   const { textScale } = useContext(ArticleTextContext);
-  const { fontScale } = useWindowDimensions();
-  const characterCount = Math.min(
-    Math.max(columnLength, CELL.minCharacterCount),
-    CELL.maxCharacterCount,
-  );
-  const width = characterCount * CELL.characterWidth * textScale * fontScale + 2 * spacing.md;
+  const { width: screenWidth, fontScale } = useWindowDimensions();
+  const width = computeColumnWidths(columnLengths, screenWidth, textScale * fontScale)[columnIndex];
 
   return <View style={[styles.cell, { width }]}>{children}</View>;
 }

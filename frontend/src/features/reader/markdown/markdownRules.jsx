@@ -34,9 +34,10 @@ function renderEmphasis(node, children) {
   );
 }
 
-function renderCell(node, children) {
+function renderCell(node, children, parents) {
+  const { columnLengths } = parents.find(({ type }) => type === "table");
   return (
-    <TableCell key={node.key} columnLength={node.columnLength}>
+    <TableCell key={node.key} columnIndex={node.index} columnLengths={columnLengths}>
       {children}
     </TableCell>
   );

@@ -15,14 +15,12 @@ function appendText(text, node) {
   return extendedText + (SEPARATORS[node.type] ?? "");
 }
 
-/** Records in each cell of `table` the length of the longest text in its column. */
+/** Records in `table` the length of the longest text in each column. */
 function measureColumns(table) {
   const rows = table.children.flatMap((rowGroup) => rowGroup.children);
-  rows[0].children.forEach((_, columnIndex) => {
-    const cells = rows.map((row) => row.children[columnIndex]).filter(Boolean);
-    const columnLength = Math.max(...cells.map(({ textLength }) => textLength));
-    for (const cell of cells) cell.columnLength = columnLength;
-  });
+  table.columnLengths = rows[0].children.map((_, columnIndex) =>
+    Math.max(...rows.map((row) => row.children[columnIndex]?.textLength ?? 0)),
+  );
 }
 
 function createBlock(node) {

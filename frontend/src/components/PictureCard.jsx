@@ -14,7 +14,7 @@ export default function PictureCard({ item, eyebrow, title, style, ...touchableP
   const { colors } = useTheme();
 
   return (
-    <Touchable style={[styles.card, style]} {...touchableProps}>
+    <Touchable style={[styles.card, { borderColor: colors.border }, style]} {...touchableProps}>
       <Picture fileName={item.coverFileName} color={item.coverColor} style={styles.picture} />
       <LinearGradient
         colors={[colors.pictureShadeStart, colors.pictureShade]}
@@ -45,7 +45,12 @@ export default function PictureCard({ item, eyebrow, title, style, ...touchableP
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: "flex-end", borderRadius: radii.picture, overflow: "hidden" },
+  card: {
+    justifyContent: "flex-end",
+    borderWidth: 1,
+    borderRadius: radii.picture,
+    overflow: "hidden",
+  },
   // Ends above the bottom edge, which lifts the subject of the picture clear of the title.
   picture: { position: "absolute", top: 0, left: 0, right: 0, bottom: spacing.xl },
   shade: { gap: spacing.xxs, padding: spacing.lg, paddingTop: spacing.xxl },

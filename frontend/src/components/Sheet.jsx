@@ -37,6 +37,9 @@ const useStyles = createThemedStyles((colors) => ({
     maxHeight: "82%",
     borderTopLeftRadius: radii.picture,
     borderTopRightRadius: radii.picture,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     backgroundColor: colors.page,
   },
   header: {

@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +11,7 @@ import IconButton from "../../components/IconButton.jsx";
 import { goBack } from "../../components/navigation.js";
 import Notice from "../../components/Notice.jsx";
 import RowGroup from "../../components/RowGroup.jsx";
+import SceneBanner from "../../components/SceneBanner.jsx";
 import Screen, { useTopInset } from "../../components/Screen.jsx";
 import { useToast } from "../../components/ToastProvider.jsx";
 import { useBottomInset } from "../../components/useBottomInset.js";
@@ -66,12 +66,7 @@ export default function UpgradeScreen() {
     <ThemeProvider preference="dark">
       <Screen isFullBleed>
         <ScrollView bounces={false}>
-          <Image
-            source={upgradeScene}
-            contentPosition="bottom"
-            accessibilityLabel=""
-            style={{ height: sceneHeight }}
-          />
+          <SceneBanner source={upgradeScene} focus="35%" style={{ height: sceneHeight }} />
           <IconButton
             icon="close"
             label={t("common.close")}

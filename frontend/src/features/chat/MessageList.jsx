@@ -5,7 +5,7 @@ import AnswerBubble, { PendingBubble } from "./AnswerBubble.jsx";
 import QuestionBubble from "./QuestionBubble.jsx";
 
 // Keeps the end of the question in view above its answer.
-const ANSWER_TOP_MARGIN = 72;
+const ANSWER_TOP_MARGIN = 96;
 
 /** Stays at the end of the thread, except that a new answer is shown from its start. */
 export default function MessageList({ messages, isSending, canRetry, emptyContent, onRetry }) {

@@ -52,7 +52,11 @@ export default function CreditsScreen({ article }) {
         </RowGroup>
 
         {credits.checkedSources.length > 0 && (
-          <GroupLabel>{t("credits.checkedAgainst")}</GroupLabel>
+          <GroupLabel>
+            {credits.isModelWritten
+              ? t("credits.checkedAgainst")
+              : t("credits.panelCheckedAgainst")}
+          </GroupLabel>
         )}
         <SourceCards sources={credits.checkedSources} />
 

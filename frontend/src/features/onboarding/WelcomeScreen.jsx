@@ -1,16 +1,17 @@
-import { Image } from "expo-image";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import onboardingScene from "../../../assets/identity/onboarding.webp";
 import AppText from "../../components/AppText.jsx";
 import Button from "../../components/Button.jsx";
+import SceneBanner from "../../components/SceneBanner.jsx";
 import Screen, { useTopInset } from "../../components/Screen.jsx";
 import Touchable from "../../components/Touchable.jsx";
 import { useBottomInset } from "../../components/useBottomInset.js";
 import { getPackSummary } from "../../data/credits.js";
 import { useDatabase, usePackQuery } from "../../data/DatabaseContext.js";
-import { sizes, spacing } from "../../theme/layout.js";
+import { darkColors } from "../../theme/colors.js";
+import { radii, sizes, spacing } from "../../theme/layout.js";
 import ThemeProvider from "../../theme/ThemeProvider.jsx";
 import { useAllowance } from "../access/useAllowance.js";
 import { pickSurpriseArticle } from "../library/suggestions.js";
@@ -29,12 +30,7 @@ export default function WelcomeScreen() {
     <ThemeProvider preference="dark">
       <Screen isFullBleed>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <Image
-            source={onboardingScene}
-            contentPosition="bottom"
-            accessibilityLabel=""
-            style={styles.scene}
-          />
+          <SceneBanner source={onboardingScene} focus="62%" style={styles.scene} />
           <View style={[styles.panel, { paddingBottom }]}>
             <AppText variant="eyebrow" color="accent" isCentered>
               {t("app.name")}
@@ -80,7 +76,9 @@ const styles = StyleSheet.create({
   message: { marginBottom: spacing.sm },
   skip: {
     position: "absolute",
-    right: spacing.sm,
+    right: spacing.gutter,
+    borderRadius: radii.pill,
+    backgroundColor: darkColors.pictureControl,
     minHeight: sizes.touchTarget,
     justifyContent: "center",
     paddingHorizontal: spacing.lg,

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import AppText from "../../components/AppText.jsx";
 import BackButton from "../../components/BackButton.jsx";
 import { useTopInset } from "../../components/Screen.jsx";
-import { sizes, spacing } from "../../theme/layout.js";
+import { contentColumn, sizes, spacing } from "../../theme/layout.js";
 import { createThemedStyles } from "../../theme/ThemeProvider.jsx";
 import SaveButton from "../saved/SaveButton.jsx";
 import { useCoverHeight } from "./Cover.jsx";
@@ -56,6 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: "auto",
   },
   row: {
+    ...contentColumn,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",

@@ -1,11 +1,14 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { radii } from "../../theme/layout.js";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { radii, sizes } from "../../theme/layout.js";
 import ZoomablePicture from "./ZoomablePicture.jsx";
 
-const COVER_HEIGHT_RATIO = 0.42;
+// The most that a square cover can be cropped without cutting into a cartouche.
+const HEIGHT_TO_WIDTH_RATIO = 0.9;
 
 export function useCoverHeight() {
-  return Math.round(useWindowDimensions().height * COVER_HEIGHT_RATIO);
+  const width = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
+  return Math.round(width * HEIGHT_TO_WIDTH_RATIO + useSafeAreaInsets().top);
 }
 
 export default function Cover({ image }) {

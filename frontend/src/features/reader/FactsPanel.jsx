@@ -1,17 +1,27 @@
+import { useContext } from "react";
 import { View } from "react-native";
 import AppText from "../../components/AppText.jsx";
 import { radii, spacing } from "../../theme/layout.js";
 import { createThemedStyles } from "../../theme/ThemeProvider.jsx";
 import MarkdownBlock from "./markdown/MarkdownBlock.jsx";
+import { ArticleTextContext } from "./markdown/MarkdownContext.js";
+
+const LABEL_WIDTH = 96;
 
 export default function FactsPanel({ facts }) {
   const styles = useStyles();
+  const { textScale } = useContext(ArticleTextContext);
 
   return (
     <View style={styles.panel}>
       {facts.map(({ label, node }, index) => (
         <View key={label} style={[styles.row, index > 0 && styles.dividedRow]}>
-          <AppText variant="label" color="secondary" style={styles.label}>
+          <AppText
+            variant="label"
+            color="secondary"
+            scale={textScale}
+            style={[styles.label, { width: LABEL_WIDTH * textScale }]}
+          >
             {label}
           </AppText>
           <View style={styles.value}>
@@ -35,6 +45,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   row: { flexDirection: "row", gap: spacing.md, paddingVertical: spacing.sm + spacing.xxs },
   dividedRow: { borderTopWidth: 1, borderColor: colors.border },
-  label: { width: "34%", paddingTop: spacing.xxs },
+  label: { paddingTop: spacing.xxs },
   value: { flex: 1 },
 }));

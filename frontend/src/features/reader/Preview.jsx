@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import AppText from "../../components/AppText.jsx";
 import Icon from "../../components/Icon.jsx";
 import Screen from "../../components/Screen.jsx";
@@ -7,6 +7,7 @@ import { useBottomInset } from "../../components/useBottomInset.js";
 import { listImages } from "../../data/articles.js";
 import { usePackQuery } from "../../data/DatabaseContext.js";
 import { contentColumn, spacing } from "../../theme/layout.js";
+import { createThemedStyles } from "../../theme/ThemeProvider.jsx";
 import FreeChoiceActions from "../access/FreeChoiceActions.jsx";
 import CreditsButton from "../credits/CreditsButton.jsx";
 import { computeMinutesLeft } from "../reading/readingTime.js";
@@ -16,6 +17,7 @@ import ArticleTopBar, { useIsPastCover } from "./ArticleTopBar.jsx";
 import Cover from "./Cover.jsx";
 
 export default function Preview({ article }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const [cover] = usePackQuery(listImages, article.id);
   const [textScale] = useSetting("textScale");
@@ -52,7 +54,7 @@ export default function Preview({ article }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
   details: { flexDirection: "row", alignItems: "center", gap: spacing.xs + spacing.xxs },
   actions: {
@@ -60,5 +62,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm + spacing.xxs,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
   },
-});
+}));

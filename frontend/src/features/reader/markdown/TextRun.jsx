@@ -2,8 +2,10 @@ import { useContext } from "react";
 import { Text } from "react-native";
 import { createThemedStyles } from "../../../theme/ThemeProvider.jsx";
 import { fonts } from "../../../theme/typography.js";
-import { BlockContext } from "./MarkdownContext.js";
+import { ArticleTextContext, BlockContext } from "./MarkdownContext.js";
 
+// The signs have thin strokes, and are hard to read at the size of the text.
+const HIEROGLYPH_FONT_SIZE = 23;
 const HIEROGLYPH_PATTERN = /([\u{13000}-\u{1342F}]+)/u;
 
 /** Cuts `text`, which starts at `offset` in its block, where each highlight starts and ends. */
@@ -28,13 +30,17 @@ function splitAtHighlights(text, offset, highlights) {
 export default function TextRun({ node }) {
   const styles = useStyles();
   const { highlights } = useContext(BlockContext);
+  const { textScale } = useContext(ArticleTextContext);
 
   function renderText(text) {
     return text.split(HIEROGLYPH_PATTERN).map((run, index) =>
       index % 2 === 0 ? (
         run
       ) : (
-        <Text key={index} style={styles.hieroglyphs}>
+        <Text
+          key={index}
+          style={[styles.hieroglyphs, { fontSize: HIEROGLYPH_FONT_SIZE * textScale }]}
+        >
           {run}
         </Text>
       ),

@@ -38,5 +38,5 @@ export default function LinkPreviewSheet({ articleId, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: "100%", aspectRatio: 1.4, borderRadius: radii.card },
+  picture: { width: 200, height: 200, alignSelf: "center", borderRadius: radii.card },
 });

@@ -72,7 +72,7 @@ export async function buildArtwork({ articles, places, categories, outputDirecto
 
   const categoryFileNames = {};
   for (const category of categories) {
-    const file = createDrawingFile(drawCategoryEmblem(category), CATEGORY_SIZE);
+    const file = createDrawingFile(category, () => drawCategoryEmblem(category), CATEGORY_SIZE);
     files.push(file);
     categoryFileNames[category.id] = file.fileName;
   }

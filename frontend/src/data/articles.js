@@ -37,7 +37,7 @@ export function listArticles(database, options) {
      WHERE (?1 IS NULL OR EXISTS (
          SELECT 1 FROM article_categories WHERE categoryId = ?1 AND articleNumber = number))
        AND (?2 IS NULL OR id IN (SELECT value FROM json_each(?2)))
-       AND featured >= ?3
+       AND (NOT ?3 OR featured)
      ORDER BY ${ORDER_COLUMNS[order]} LIMIT ?4 OFFSET ?5`,
     [
       categoryId ?? null,

@@ -12,7 +12,7 @@ import {
 } from "./mapLabels.js";
 import { drawMapLayers, MAP_COLORS } from "./mapLayers.js";
 
-export const LOCATOR_SIZE = { width: 960, height: 640 };
+const LOCATOR_SIZE = { width: 960, height: 640 };
 
 const EARTH_RADIUS_KM = 6371;
 const VIEW_HEIGHT_KM = { minimum: 190, maximum: 800 };

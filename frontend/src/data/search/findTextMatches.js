@@ -5,10 +5,10 @@ import { omitStopWords } from "./splitWords.js";
 import { createAnyPhraseExpression, listWrittenForms, SCORED_MATCHES_SQL } from "./textIndex.js";
 import { getArticleCount, listCompletions } from "./vocabulary.js";
 
+// Unordered, because sorting rows that hold a whole article is slow in SQLite.
 const TEXT_MATCHES_SQL = `
-  SELECT ${ARTICLE_COLUMNS}, summary, text FROM (${SCORED_MATCHES_SQL})
-  CROSS JOIN articles USING (number) CROSS JOIN article_bodies USING (number)
-  ORDER BY score DESC`;
+  SELECT ${ARTICLE_COLUMNS}, summary, text, score FROM (${SCORED_MATCHES_SQL})
+  CROSS JOIN articles USING (number) CROSS JOIN article_bodies USING (number)`;
 
 /** The index is stemmed, so an incomplete last word is expanded from the unstemmed vocabulary. */
 function listSpellings(database, word, isLastWord) {
@@ -26,7 +26,11 @@ export function findTextMatches(database, words, { excludedIds, limit }) {
 
   return database
     .all(TEXT_MATCHES_SQL, [expression, limit + excludedIds.length])
+    .sort((a, b) => b.score - a.score)
     .filter(({ id }) => !excludedIds.includes(id))
     .slice(0, limit)
-    .map(({ text, ...article }) => ({ ...article, snippet: createSnippet(text, formsByTerm) }));
+    .map(({ text, score, ...article }) => ({
+      ...article,
+      snippet: createSnippet(text, formsByTerm),
+    }));
 }

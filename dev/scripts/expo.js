@@ -5,7 +5,7 @@ import path from "node:path";
 
 const require = createRequire(import.meta.url);
 
-export const DEV_DIRECTORY = path.resolve(import.meta.dirname, "..");
+const DEV_DIRECTORY = path.resolve(import.meta.dirname, "..");
 
 function copySqliteFiles() {
   const sourceDirectory = path.dirname(require.resolve("@sqlite.org/sqlite-wasm/sqlite3.wasm"));

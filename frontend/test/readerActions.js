@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 import { advanceTime, navigateTo, press } from "./renderApp.jsx";
 
-export const VIEWPORT_HEIGHT = 800;
+const VIEWPORT_HEIGHT = 800;
 export const SCROLL_RANGE = 5000;
 export const HEADER_HEIGHT = 500;
 

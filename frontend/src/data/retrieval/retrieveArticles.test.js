@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
-import { parse } from "csv-parse/sync";
 import fc from "fast-check";
+import { parseCsv } from "../../../../content/src/library/parseCsv.js";
 import { database } from "../../../test/pack.js";
 import { retrieveArticles } from "./retrieveArticles.js";
 import { selectSections } from "./selectSections.js";
@@ -13,7 +13,7 @@ const retrieveIds = (question, options) =>
 
 test("at least 90% of the sample questions retrieve their article", () => {
   const rows = ["questions.csv", "held-out-questions.csv"].flatMap((fileName) =>
-    parse(readFileSync(path.join(BENCHMARK_DIRECTORY, fileName), "utf8"), { columns: true }),
+    parseCsv(readFileSync(path.join(BENCHMARK_DIRECTORY, fileName), "utf8")),
   );
 
   const answeredRows = rows.filter((row) =>

@@ -46,3 +46,12 @@ test("regnal numbers sort by value", () => {
 test("the list reaches all 1,429 articles", () => {
   expect(new Set(listTitles({ order: "date" })).size).toBe(1429);
 });
+
+test("no cover serves more than 15 articles", () => {
+  const [{ articleCount }] = database.all(
+    "SELECT count(*) AS articleCount FROM articles GROUP BY coverFileName ORDER BY 1 DESC",
+    [],
+  );
+
+  expect(articleCount).toBeLessThanOrEqual(15);
+});

@@ -2,7 +2,7 @@ import Supercluster from "supercluster";
 import { MIN_RESOLUTION } from "./camera.js";
 
 /** The least distance in points between two pins. */
-export const CLUSTER_RADIUS = 52;
+const CLUSTER_RADIUS = 52;
 
 /**
  * Groups `places`, most important first, into `{ place, places }` at a camera's `resolution`. Each

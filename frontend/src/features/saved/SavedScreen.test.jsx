@@ -1,5 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { advanceTime, goBack, navigateTo, press, renderApp } from "../../../test/renderApp.jsx";
+import { createDevice } from "../../../test/createDevice.js";
+import {
+  advanceTime,
+  goBack,
+  launchApp,
+  navigateTo,
+  press,
+  renderApp,
+} from "../../../test/renderApp.jsx";
 
 const getRow = (title) => screen.getByRole("button", { name: new RegExp(`^${title}, Saved`) });
 const listTitles = () =>
@@ -48,4 +56,20 @@ test("Undo after the screen-reader action restores the article in its old positi
     { articleId: "djer" },
     { articleId: "khufu" },
   ]);
+});
+
+test("a saved article that the pack no longer has is hidden, and kept in storage", async () => {
+  const device = await createDevice();
+  const savedAt = new Date().toISOString();
+  device.storage.writeData("seshat.saved", [{ articleId: "removed-article", savedAt }]);
+  await launchApp(device, "/article/khufu");
+  await press("Save article");
+
+  await navigateTo("/saved");
+
+  expect(listTitles()).toEqual(["Khufu"]);
+  expect(device.storage.readData("seshat.saved")).toContainEqual({
+    articleId: "removed-article",
+    savedAt,
+  });
 });

@@ -1,5 +1,5 @@
-import { act, screen } from "@testing-library/react-native";
-import { Keyboard } from "react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { createDevice } from "../../../test/createDevice.js";
 import { database } from "../../../test/pack.js";
 import { isReaderShown } from "../../../test/readerActions.js";
@@ -141,4 +141,38 @@ test("a sheet closes when another screen opens", async () => {
   await navigateTo("/article/djer");
 
   expect(screen.queryByText("Introduction", { includeHiddenElements: true })).toBeNull();
+});
+
+describe("on a phone with a notch and a home bar", () => {
+  const insets = { top: 59, bottom: 34, left: 0, right: 0 };
+
+  async function renderWithInsets() {
+    await renderApp();
+    const [provider] = screen.UNSAFE_getAllByType("RNCSafeAreaProvider");
+    fireEvent(provider, "insetsChange", {
+      nativeEvent: { insets, frame: { x: 0, y: 0, width: 390, height: 844 } },
+    });
+  }
+
+  /** The value of `property` in the style of the nearest ancestor of `element` that sets it. */
+  function findInheritedStyle(element, property) {
+    return (
+      StyleSheet.flatten(element.props.style)?.[property] ??
+      findInheritedStyle(element.parent, property)
+    );
+  }
+
+  test("a title is below the status bar", async () => {
+    await renderWithInsets();
+
+    expect(findInheritedStyle(screen.getByText("Ancient Egypt"), "paddingTop")).toBeGreaterThan(
+      insets.top,
+    );
+  });
+
+  test("the tab bar is above the home bar", async () => {
+    await renderWithInsets();
+
+    expect(findInheritedStyle(screen.getByText("Explore"), "bottom")).toBe(insets.bottom);
+  });
 });

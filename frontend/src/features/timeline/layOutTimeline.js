@@ -8,8 +8,8 @@ import {
   SCALE_PADDING,
 } from "./timeScale.js";
 
-export const AXIS_HEIGHT = 26;
-export const LANE_HEIGHT = 50;
+const AXIS_HEIGHT = 26;
+const LANE_HEIGHT = 50;
 /** Four concurrent dynasties, one lane of events and the overflow lane. */
 export const MIN_LANE_COUNT = 6;
 export const EVENT_CARD = { fontSize: 12, lineHeight: 15, pictureSize: 32, padding: 6, gap: 7 };

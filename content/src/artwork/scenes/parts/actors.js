@@ -15,7 +15,7 @@ export function drawPerson({ light }, position, skinColor = light.deep) {
   ]);
 }
 
-export function drawDonkey({ light }, position) {
+function drawDonkey({ light }, position) {
   return drawAt(position, [
     drawPath("M-26-36Q0-41 18-37L29-52L43-39L40-34L30-39L22-20Q0-15-26-21Z", light.deep),
     drawStroke("M-22-24L-27-1M-17-24L-14-1M14-24L11-1M19-24L25-1M30-50L26-62", light.deep, 4),

@@ -10,6 +10,7 @@ const ARTICLE_COUNT = 5;
 const MAX_TEXT_LENGTH = 8000;
 const MAX_WORD_COUNT = 16;
 const MIN_CORRECTED_LENGTH = 5;
+const LINK_PATTERN = /\[([^\]]*)\]\([^)]*\)/g;
 
 function correctWord(database, word) {
   const isMisspelt =
@@ -38,9 +39,17 @@ function isFollowUp(database, words, contentWords, namedArticles) {
   return isShort && contentWords.every((word) => getArticleCount(database, word) > 0);
 }
 
+/** Dates and measurements are often only in the facts panel, so it is sent as a last section. */
+function appendFacts(text, factsJson) {
+  const lines = JSON.parse(factsJson).map(
+    ([label, value]) => `${label}: ${value.replace(LINK_PATTERN, "$1")}`,
+  );
+  return lines.length > 0 ? `${text}\n\n${lines.join("\n")}` : text;
+}
+
 function listArticleTexts(database, articleIds) {
   return database.all(
-    `SELECT articles.id, title, text FROM json_each(?) AS ids
+    `SELECT articles.id, title, text, facts FROM json_each(?) AS ids
      CROSS JOIN articles ON articles.id = ids.value
      JOIN article_bodies USING (number) ORDER BY ids.key LIMIT ?`,
     [JSON.stringify(articleIds), ARTICLE_COUNT],
@@ -69,8 +78,11 @@ export function retrieveArticles(database, question, { previousSubjectId, pinned
     [...leadingIds, ...namedIds],
   );
 
-  return listArticleTexts(database, [...new Set([...leadingIds, ...rankedIds])]).map((article) => ({
-    ...article,
-    text: selectSections(article.text, contentWords, MAX_TEXT_LENGTH),
-  }));
+  return listArticleTexts(database, [...new Set([...leadingIds, ...rankedIds])]).map(
+    ({ id, title, text, facts }) => ({
+      id,
+      title,
+      text: selectSections(appendFacts(text, facts), contentWords, MAX_TEXT_LENGTH),
+    }),
+  );
 }

@@ -77,3 +77,9 @@ test("no question makes retrieval throw", () => {
 test.each(["???", "😀", "asdkjhqwe"])("%s is no follow-up, and matches nothing", (question) => {
   expect(retrieveIds(question, { previousSubjectId: "khufu" })).toEqual([]);
 });
+
+test("an article is sent with its facts panel as plain text", () => {
+  expect(retrieveArticles(database, "When did Khufu reign?")[0].text).toContain(
+    "Predecessor: Sneferu",
+  );
+});

@@ -3,8 +3,8 @@ import { clamp } from "../../components/geometry.js";
 // A camera is { x, y, resolution }: the map point at the centre of the screen, and map units a point.
 // A viewport is { width, height, topInset, bottomInset }. Controls and the panel cover the insets.
 
-/** About 1.6 m a point, at which the closest places of the pack have separate pins. */
-export const MIN_RESOLUTION = 0.003;
+/** About 1 m a point, at which the closest places of the pack have separate pins. */
+export const MIN_RESOLUTION = 0.002;
 
 const FIT_PADDING = { x: 84, y: 36 };
 

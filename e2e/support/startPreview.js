@@ -57,6 +57,8 @@ export async function startPreview({ packPath } = {}) {
         storageState: await createStorageState(origin, { account, settings, stored }),
         ...contextOptions,
       });
+      // A development bundle connects to Metro for reloads, and no Metro is running here.
+      await context.routeWebSocket(/\/(hot|message)$/, () => {});
       const page = await context.newPage();
       if (initScript) await page.addInitScript(initScript);
       const problems = [];

@@ -7,13 +7,15 @@ import { formatArticleEra } from "./formatEra.js";
 import LockIcon from "./LockIcon.jsx";
 import Thumbnail from "./Thumbnail.jsx";
 
-/** `detail` replaces the era, and `children` follow it. `renderText` can mark up the title and `detail`. */
+/** `detail` replaces the era. `children` follow it, and `childrenText` is what a screen reader says for
+ * them. `renderText` can mark up the title and `detail`. */
 export default function ArticleRow({
   article,
   lockState,
   detail,
   renderText = (text) => text,
   children,
+  childrenText,
   ...cardProps
 }) {
   const { t } = useTranslation();
@@ -21,7 +23,10 @@ export default function ArticleRow({
 
   return (
     <Card
-      aria-label={t(`articleLabel.${lockState}`, { title: article.title, detail: detailText })}
+      aria-label={t(`articleLabel.${lockState}`, {
+        title: article.title,
+        detail: [detailText, childrenText].filter(Boolean).join(", "),
+      })}
       style={styles.row}
       {...cardProps}
     >

@@ -31,7 +31,7 @@ export default function SearchResultRow({ result, words, onOpen }) {
       article={result}
       renderText={highlight}
       detail={result.alias ? t("search.alias", { alias: result.alias }) : undefined}
-      accessibilityHint={hasBodyMatch ? joinParts(result.snippet) : result.summary}
+      childrenText={hasBodyMatch ? joinParts(result.snippet) : result.summary}
       onPress={handlePress}
     >
       <AppText variant="detail" numberOfLines={result.snippet ? undefined : 2}>

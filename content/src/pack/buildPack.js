@@ -3,6 +3,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { buildArtwork } from "../artwork/buildArtwork.js";
 import { buildIdentity } from "../artwork/buildIdentity.js";
+import { writeFileAtomically } from "../artwork/imageFiles.js";
 import { loadLibrary } from "../library/loadLibrary.js";
 import { computeFingerprint, getPackDirectory } from "./packFiles.js";
 import { writeDatabase } from "./writeDatabase.js";
@@ -23,20 +24,14 @@ ${loaders.join("\n")}
 `;
 }
 
-function writeFileAtomically(filePath, contents) {
-  const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-  fs.writeFileSync(temporaryPath, contents);
-  fs.renameSync(temporaryPath, filePath);
-}
-
 /** Names the database after its content, so that an installed app notices a new pack. */
-function writeHashedDatabase(packDirectory, library, artwork) {
+async function writeHashedDatabase(packDirectory, library, artwork) {
   const temporaryPath = path.join(packDirectory, `${randomUUID()}.tmp`);
   try {
     writeDatabase(temporaryPath, library, artwork);
     const bytes = fs.readFileSync(temporaryPath);
     const fileName = `pack-${createHash("sha256").update(bytes).digest("hex").slice(0, 16)}.db`;
-    writeFileAtomically(path.join(packDirectory, fileName), bytes);
+    await writeFileAtomically(path.join(packDirectory, fileName), bytes);
     return { fileName, byteCount: bytes.length };
   } finally {
     fs.rmSync(temporaryPath, { force: true });
@@ -66,7 +61,7 @@ export async function buildPack({ contentDirectory, assetDirectory, onProgress =
 
   const artwork = await buildArtwork({ ...library, outputDirectory: imageDirectory, onProgress });
   await buildIdentity(identityDirectory);
-  const { fileName, byteCount } = writeHashedDatabase(packDirectory, library, artwork);
+  const { fileName, byteCount } = await writeHashedDatabase(packDirectory, library, artwork);
 
   const imageFileNames = [
     ...new Set([
@@ -74,7 +69,7 @@ export async function buildPack({ contentDirectory, assetDirectory, onProgress =
       ...Object.values(artwork.categoryFileNames),
     ]),
   ];
-  writeFileAtomically(
+  await writeFileAtomically(
     path.join(packDirectory, "index.js"),
     createAssetModule(fileName, byteCount, imageFileNames),
   );
@@ -84,7 +79,7 @@ export async function buildPack({ contentDirectory, assetDirectory, onProgress =
     ...imageFileNames.map((name) => `content/images/${name}`),
     ...fs.readdirSync(identityDirectory).map((name) => `identity/${name}`),
   ];
-  writeFileAtomically(
+  await writeFileAtomically(
     path.join(packDirectory, "build.json"),
     JSON.stringify({ fingerprint, databaseFileName: fileName, filePaths }),
   );

@@ -1,4 +1,4 @@
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+import { clamp } from "../../components/geometry.js";
 
 /**
  * The measured layout of an article. A target is `{ fraction }` of the scroll range, or an anchor,

@@ -1,5 +1,6 @@
 import { Gesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { clamp } from "../../components/geometry.js";
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -8,7 +9,7 @@ const DOUBLE_TAP_SCALE = 2.5;
 function clampOffset(offset, size, scale) {
   "worklet";
   const limit = (size * (scale - 1)) / 2;
-  return Math.min(limit, Math.max(-limit, offset));
+  return clamp(offset, -limit, limit);
 }
 
 /** Pinch, drag and double tap for a view of `width` by `height`, on the UI thread. */
@@ -20,7 +21,7 @@ export function usePinchZoom(width, height) {
   const pinch = Gesture.Pinch()
     .withTestId("picture-pinch")
     .onChange(({ scaleChange }) => {
-      scale.set(Math.min(MAX_SCALE, Math.max(1, scale.get() * scaleChange)));
+      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
       x.set(clampOffset(x.get() * scaleChange, width, scale.get()));
       y.set(clampOffset(y.get() * scaleChange, height, scale.get()));
     });

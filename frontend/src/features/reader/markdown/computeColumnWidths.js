@@ -1,3 +1,4 @@
+import { clamp } from "../../../components/geometry.js";
 import { sizes, spacing } from "../../../theme/layout.js";
 
 const CHARACTER_WIDTH = 8.4;
@@ -13,7 +14,7 @@ export function computeColumnWidths(columnLengths, screenWidth, textScale) {
     Math.min(screenWidth, sizes.maxContentWidth) - 2 * (spacing.gutter + BORDER_WIDTH);
   const getWidths = (maxCount) =>
     columnLengths.map((length) => {
-      const characterCount = Math.min(Math.max(length, MIN_CHARACTER_COUNT), maxCount);
+      const characterCount = clamp(length, MIN_CHARACTER_COUNT, maxCount);
       return characterCount * CHARACTER_WIDTH * textScale + 2 * spacing.md;
     });
 
